@@ -1,0 +1,22 @@
+import { pairSessions } from './sessions.js';
+
+function statusOf(day, firstIn, now) {
+  if (firstIn) return day.isWorkday && firstIn.at > day.lateAfter ? 'late' : 'present';
+  return day.isExpected && now > day.lateAfter ? 'absent' : null;
+}
+
+/** Turns a person's calendar days and events, both oldest first, into their attendance. */
+export function buildDays({ calendarDays, events, now }) {
+  return calendarDays.map((day) => {
+    const sessions = pairSessions(events.filter(({ at }) => at >= day.startsAt && at < day.endsAt));
+    const isOpen = sessions.at(-1)?.out === null;
+    return {
+      date: day.date,
+      status: statusOf(day, sessions[0]?.in, now),
+      sessions,
+      workedMs: sessions.reduce((sum, pair) => sum + (pair.out ? pair.out.at - pair.in.at : 0), 0),
+      clockedIn: isOpen && now < day.endsAt,
+      missingClockOut: isOpen && now >= day.endsAt,
+    };
+  });
+}
