@@ -1,0 +1,20 @@
+import pino from 'pino';
+import { createTransactions } from './db/transactions.js';
+import { createLiveHub } from './live/hub.js';
+
+/** What every service is handed first. Background work ends when `stopping` is aborted. */
+export function createContext({ db, clock, mailer, reports, settings }) {
+  const shutdown = new AbortController();
+  return {
+    db,
+    clock,
+    mailer,
+    settings,
+    log: pino({ level: settings.logLevel, base: null }),
+    live: createLiveHub(),
+    runReport: (report, query) => reports.run(report, query, clock()),
+    stopping: shutdown.signal,
+    stop: () => shutdown.abort(),
+    ...createTransactions(db),
+  };
+}

@@ -1,0 +1,27 @@
+/** Transactions may nest. What `afterCommit` is given runs once the outermost one is stored. */
+export function createTransactions(db) {
+  const runAtomically = db.transaction((work) => work()).immediate;
+  const waiting = [];
+
+  function runWaiting() {
+    if (!db.inTransaction) for (const effect of waiting.splice(0)) effect();
+  }
+
+  return {
+    transaction(work) {
+      const waitingBefore = waiting.length;
+      try {
+        return runAtomically(work);
+      } catch (error) {
+        waiting.length = waitingBefore;
+        throw error;
+      } finally {
+        runWaiting();
+      }
+    },
+    afterCommit(effect) {
+      waiting.push(effect);
+      runWaiting();
+    },
+  };
+}

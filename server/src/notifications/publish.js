@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { translatorFor } from '../i18n.js';
+import { presentNotification } from './present.js';
+import { activeRecipients, storeNotification } from './queries.js';
+
+function storeNotice({ db, clock }, { refId, actorId }, notice) {
+  const shared = {
+    kind: notice.kind,
+    refId: notice.refId ?? refId,
+    textKey: notice.key,
+    params: JSON.stringify(notice.params ?? {}),
+    groupKey: notice.groupKey ?? null,
+    at: clock(),
+  };
+  const others = notice.to.filter((userId) => userId !== actorId);
+  return activeRecipients(db, others).map(({ id: userId, language }) => {
+    const row = { ...shared, userId, id: randomUUID() };
+    return [userId, { ...row, id: storeNotification(db, row), language }];
+  });
+}
+
+/**
+ * The one way to tell people of a change; call it inside the change's transaction.
+ * Each of `notices`, `{ to, kind, key, params?, groupKey?, refId? }`, is stored for its recipients
+ * other than the actor. After the commit they get a frame with it, and `viewers` get one without.
+ */
+export function publish(context, change) {
+  const { event, refId, viewers, notices = [] } = change;
+  const stored = new Map(notices.flatMap((notice) => storeNotice(context, change, notice)));
+  context.afterCommit(() => {
+    for (const userId of new Set([...viewers, ...stored.keys()])) {
+      if (!context.live.isConnected(userId)) continue;
+      const row = stored.get(userId);
+      const notification = row ? presentNotification(row, translatorFor(row.language)) : null;
+      context.live.send(userId, { event, refId, notification });
+    }
+  });
+}

@@ -1,0 +1,15 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import Database from 'better-sqlite3';
+import { buildReport } from './buildReport.js';
+
+const db = new Database(workerData.databasePath, { readonly: true });
+
+parentPort.on('message', async ({ jobId, url, query, now }) => {
+  try {
+    const { default: report } = await import(url);
+    parentPort.postMessage({ jobId, result: await buildReport(db, report, query, now) });
+  } catch (error) {
+    // SQLite's errors lose their message between threads unless they travel as plain ones.
+    parentPort.postMessage({ jobId, error: new Error(error.stack) });
+  }
+});
