@@ -1,0 +1,27 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { Linking, Share } from 'react-native';
+import App from './App.js';
+import DatePicker from './src/device/DatePicker.js';
+import { readLocale } from './src/device/locale.js';
+import { watchNetwork } from './src/device/network.js';
+import { secureStore } from './src/device/secureStore.js';
+
+const services = {
+  storage: AsyncStorage,
+  secureStore,
+  readLocale,
+  watchNetwork,
+  openSocket: (url, protocols) => new WebSocket(url, protocols),
+  openUrl: (url) => Linking.openURL(url),
+  shareText: (message) => Share.share({ message }),
+  DatePicker,
+  SheetTextInput: BottomSheetTextInput,
+};
+
+registerRootComponent(() => (
+  <App services={services} serverUrl={process.env.EXPO_PUBLIC_SERVER_URL} />
+));

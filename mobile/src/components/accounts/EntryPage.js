@@ -1,0 +1,66 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import mark from '../../../assets/mark.png';
+import { themedStyles, useTheme } from '../../constants/theme.js';
+import Card from '../ui/Card.js';
+import IconButton from '../ui/IconButton.js';
+import Stack from '../ui/Stack.js';
+import Text from '../ui/Text.js';
+import ServerLine from './ServerLine.js';
+
+export default function EntryPage({ title, subtitle, onBack, children }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  return (
+    <LinearGradient role="main" colors={[colors.navy, colors.blue]} style={styles.fill}>
+      <SafeAreaView style={styles.fill}>
+        <KeyboardAwareScrollView bottomOffset={80} keyboardShouldPersistTaps="handled">
+          <View style={styles.content}>
+            {onBack ? (
+              <IconButton
+                icon="chevron-back"
+                color="onBrand"
+                label={t('actions.back')}
+                onPress={() => onBack()}
+                style={styles.back}
+              />
+            ) : (
+              <Stack gap="xs" style={styles.brand}>
+                <Image aria-hidden source={mark} style={styles.mark} />
+                <Text variant="display" color="onBrand">
+                  {t('appName')}
+                </Text>
+                <Text color="onBrandMuted" centered>
+                  {t('tagline')}
+                </Text>
+              </Stack>
+            )}
+            <Card style={styles.card}>
+              <Stack gap="xs">
+                <Text role="heading" aria-level={1} variant="title">
+                  {title}
+                </Text>
+                <Text color="muted">{subtitle}</Text>
+                <ServerLine changeable={!onBack} />
+              </Stack>
+              {children}
+            </Card>
+          </View>
+        </KeyboardAwareScrollView>
+      </SafeAreaView>
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles(({ colors, column, radii, spacing }) => ({
+  fill: { flex: 1 },
+  content: { ...column, maxWidth: 480, gap: spacing.edge, padding: spacing.edge },
+  back: { backgroundColor: colors.brandGlass },
+  brand: { alignItems: 'center', paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  mark: { width: 72, height: 72 },
+  card: { gap: spacing.lg, padding: spacing.edge, borderRadius: radii.sheet },
+}));

@@ -1,0 +1,115 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../constants/theme.js';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
+import IconButton from './IconButton.js';
+import Row from './Row.js';
+import Text from './Text.js';
+
+export const InSheetContext = createContext(false);
+
+const FULL_HEIGHT = ['100%'];
+const TOP_GAP = 32;
+
+/**
+ * Open for as long as it is rendered: `{open && <Sheet onClose={…} />}`. A `tall` one keeps its
+ * height while its content changes, and one that `hasEdits` asks before it closes. Its children
+ * are drawn at the app's root, out of reach of the screen's own contexts.
+ */
+export default function Sheet({ title, tall, hasEdits, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
+  const { t } = useTranslation();
+  const modal = useRef(null);
+  const latestClose = useRef(null);
+
+  useEffect(() => {
+    latestClose.current = async () => {
+      if (!hasEdits || (await confirmDiscard())) onClose();
+    };
+    return () => {
+      latestClose.current = null;
+    };
+  });
+  const close = useCallback(() => latestClose.current?.(), []);
+
+  useEffect(() => {
+    modal.current.present();
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [close]);
+
+  const renderBackdrop = useCallback(
+    ({ style }) => (
+      <Pressable aria-hidden tabIndex={-1} onPress={close} style={[style, styles.backdrop]} />
+    ),
+    [close, styles],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      enableDynamicSizing={!tall}
+      enablePanDownToClose={!hasEdits}
+      snapPoints={tall ? FULL_HEIGHT : undefined}
+      topInset={insets.top + TOP_GAP}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={Background}
+      backgroundStyle={styles.background}
+      handleComponent={null}
+      onDismiss={close}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { marginBottom: insets.bottom }]}
+        >
+          <View style={styles.handle} />
+          <Row spread>
+            <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('actions.close')} onPress={close} />
+          </Row>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+// The library's own background announces itself as a slider.
+const Background = ({ style }) => <View style={style} />;
+
+const useStyles = themedStyles(({ colors, column, radii, spacing }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  content: { ...column, gap: spacing.lg, padding: spacing.edge, paddingTop: spacing.sm },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginBottom: -spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.fieldBorder,
+  },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,24 @@
+import NativeDatePicker from 'react-native-date-picker';
+
+// Values are 'YYYY-MM-DDTHH:mm' with no zone. Running the picker in UTC keeps the phone's zone out.
+const toDate = (value) => (value ? new Date(`${value}:00Z`) : undefined);
+
+export default function DatePicker({ mode, value, min, max, locale, labels, onConfirm, onCancel }) {
+  return (
+    <NativeDatePicker
+      modal
+      open
+      mode={mode}
+      date={toDate(value)}
+      minimumDate={toDate(min)}
+      maximumDate={toDate(max)}
+      timeZoneOffsetInMinutes={0}
+      locale={locale}
+      title={labels.title}
+      confirmText={labels.confirm}
+      cancelText={labels.cancel}
+      onConfirm={(date) => onConfirm(date.toISOString().slice(0, 16))}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { useProfileSync } from '../api/accounts.js';
+import { useLiveUpdates } from '../api/useLiveUpdates.js';
+
+/** What runs for as long as someone is signed in, whichever screen is open. */
+export default function BackgroundWork() {
+  useLiveUpdates();
+  useProfileSync();
+  return null;
+}

@@ -1,0 +1,3 @@
+import LeadFormScreen from './LeadFormScreen.js';
+
+export const leadRoutes = [{ name: 'LeadForm', path: 'lead-form', component: LeadFormScreen }];

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import ProfileCard from '../../components/accounts/ProfileCard.js';
+import SignOutButton from '../../components/accounts/SignOutButton.js';
+import ListCard from '../../components/ui/ListCard.js';
+import ListRow from '../../components/ui/ListRow.js';
+import Screen from '../../components/ui/Screen.js';
+import Section from '../../components/ui/Section.js';
+import { routesFor, stackRoutes } from '../../navigation/routes.js';
+import { useSession } from '../../store/SessionContext.js';
+
+const SECTIONS = ['general', 'people', 'leads', 'attendance', 'organisation'];
+
+export default function MoreScreen({ navigation }) {
+  const { t } = useTranslation();
+  const routes = routesFor(useSession().user, stackRoutes);
+  const sections = SECTIONS.map((section) => [
+    section,
+    routes.filter(({ menu }) => menu?.section === section),
+  ]);
+  return (
+    <Screen title={t('tabs.More')} refreshable={false}>
+      <ProfileCard />
+      {sections
+        .filter(([, entries]) => entries.length > 0)
+        .map(([section, entries]) => (
+          <Section key={section} title={t(`more.${section}`)}>
+            <ListCard>
+              {entries.map(({ name, menu }) => (
+                <ListRow
+                  key={name}
+                  icon={menu.icon}
+                  title={t(menu.label)}
+                  onPress={() => navigation.navigate(name)}
+                />
+              ))}
+            </ListCard>
+          </Section>
+        ))}
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import NotificationsScreen from './NotificationsScreen.js';
+
+export const notificationRoutes = [
+  {
+    name: 'Notifications',
+    path: 'notifications',
+    component: NotificationsScreen,
+    menu: { section: 'general', icon: 'notifications-outline', label: 'notifications:title' },
+  },
+];

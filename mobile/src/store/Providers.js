@@ -1,0 +1,40 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashScreen from '../components/ui/CrashScreen.js';
+import ToastHost from '../components/ui/ToastHost.js';
+import NavigationProvider from '../navigation/NavigationProvider.js';
+import { ConfirmProvider } from './ConfirmContext.js';
+import { LanguageProvider } from './LanguageContext.js';
+import QueryProvider from './QueryProvider.js';
+import { ServicesContext } from './ServicesContext.js';
+import { SessionProvider } from './SessionContext.js';
+
+export default function Providers({ services, serverUrl, children }) {
+  return (
+    <GestureHandlerRootView>
+      <ServicesContext value={services}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <LanguageProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <SessionProvider builtInServerUrl={serverUrl}>
+                  <QueryProvider>
+                    <NavigationProvider>
+                      <ConfirmProvider>
+                        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                      </ConfirmProvider>
+                    </NavigationProvider>
+                  </QueryProvider>
+                </SessionProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </LanguageProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}

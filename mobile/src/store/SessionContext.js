@@ -1,0 +1,66 @@
+import { MANAGERS } from '@punchline/rules/schemas/people';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createClient } from '../api/client.js';
+import { loadSession, saveSession } from './savedSession.js';
+import { useServices } from './ServicesContext.js';
+
+const SessionContext = createContext(null);
+
+export function SessionProvider({ builtInServerUrl, children }) {
+  const services = useServices();
+  const { i18n } = useTranslation();
+  const [session, setSession] = useState(null);
+  const { serverUrl, token } = session ?? {};
+
+  useEffect(() => {
+    loadSession(services).then((saved) =>
+      setSession(
+        builtInServerUrl && builtInServerUrl !== saved.serverUrl
+          ? { serverUrl: builtInServerUrl }
+          : saved,
+      ),
+    );
+  }, [services, builtInServerUrl]);
+
+  useEffect(() => {
+    if (session) saveSession(services, session);
+  }, [services, session]);
+
+  const actions = useMemo(() => {
+    // A late answer to an earlier session's call must not touch the current one.
+    const changeThisSession = (change) =>
+      setSession((current) => (current.token === token ? change(current) : current));
+    const forget = () => changeThisSession(() => ({ serverUrl }));
+    const api = createClient({ serverUrl, token, language: i18n.language, onSignedOut: forget });
+    return {
+      api,
+      chooseServer: (url) => setSession({ serverUrl: url }),
+      signIn: (answer) => setSession({ serverUrl, ...answer }),
+      updateProfile: (profile) => changeThisSession((current) => ({ ...current, ...profile })),
+      signOut() {
+        // Without a connection the phone still forgets the token, and it lapses on the server.
+        api.post('/auth/logout').catch(() => {});
+        forget();
+      },
+    };
+  }, [serverUrl, token, i18n.language]);
+
+  const value = useMemo(
+    () =>
+      session && {
+        ...session,
+        ...actions,
+        accountKey: session.user ? `${session.serverUrl}|${session.user.id}` : null,
+        isAdmin: session.user?.role === 'admin',
+        isManager: MANAGERS.includes(session.user?.role),
+        canChangeServer: !builtInServerUrl,
+      },
+    [session, actions, builtInServerUrl],
+  );
+
+  return value && <SessionContext value={value}>{children}</SessionContext>;
+}
+
+/** The server, its `api` client and who is signed in. `accountKey` names one person on one server. */
+export const useSession = () => use(SessionContext);
