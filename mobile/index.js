@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { Linking, Share } from 'react-native';
 import App from './App.js';
+import { onBackButton } from './src/device/backButton.js';
 import DatePicker from './src/device/DatePicker.js';
 import { readLocale } from './src/device/locale.js';
 import { watchNetwork } from './src/device/network.js';
@@ -15,6 +16,7 @@ const services = {
   secureStore,
   readLocale,
   watchNetwork,
+  onBackButton,
   openSocket: (url, protocols) => new WebSocket(url, protocols),
   openUrl: (url) => Linking.openURL(url),
   shareText: (message) => Share.share({ message }),

@@ -11,6 +11,7 @@ export const createServices = (overrides) => ({
   secureStore: createMemoryStorage(),
   readLocale: () => ({ languageTags: ['en-US'], timeZone: 'UTC', country: 'US', currency: 'USD' }),
   watchNetwork: () => () => {},
+  onBackButton: () => () => {},
   openSocket: createFakeLive().openSocket,
   SheetTextInput: TextInput,
   ...overrides,

@@ -1,10 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../constants/theme.js';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
+import { useServices } from '../../store/ServicesContext.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
 import Text from './Text.js';
@@ -24,6 +25,7 @@ export default function Sheet({ title, tall, hasEdits, onClose, children }) {
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const { t } = useTranslation();
+  const { onBackButton } = useServices();
   const modal = useRef(null);
   const latestClose = useRef(null);
 
@@ -39,12 +41,8 @@ export default function Sheet({ title, tall, hasEdits, onClose, children }) {
 
   useEffect(() => {
     modal.current.present();
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => backButton.remove();
-  }, [close]);
+    return onBackButton(close);
+  }, [close, onBackButton]);
 
   const renderBackdrop = useCallback(
     ({ style }) => (

@@ -1,0 +1,29 @@
+import App from '@punchline/mobile/App.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { onBackButton } from './backButton.js';
+import DatePicker from './DatePicker.js';
+import { readLocale } from './locale.js';
+import { watchNetwork } from './network.js';
+
+// As on a phone, screens that are not in front leave the page.
+enableScreens();
+
+const services = {
+  storage: AsyncStorage,
+  secureStore: AsyncStorage,
+  readLocale,
+  watchNetwork,
+  onBackButton,
+  openSocket: (url, protocols) => new WebSocket(url, protocols),
+  openUrl: async (url) => window.open(url),
+  shareText: (message) => navigator.clipboard.writeText(message),
+  DatePicker,
+  SheetTextInput: TextInput,
+};
+
+registerRootComponent(() => (
+  <App services={services} serverUrl={process.env.EXPO_PUBLIC_SERVER_URL} />
+));
