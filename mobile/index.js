@@ -9,6 +9,8 @@ import { onBackButton } from './src/device/backButton.js';
 import DatePicker from './src/device/DatePicker.js';
 import { readLocale } from './src/device/locale.js';
 import { watchNetwork } from './src/device/network.js';
+import { pickFile } from './src/device/pickFile.js';
+import { shareFile } from './src/device/shareFile.js';
 import { secureStore } from './src/device/secureStore.js';
 
 const services = {
@@ -20,6 +22,8 @@ const services = {
   openSocket: (url, protocols) => new WebSocket(url, protocols),
   openUrl: (url) => Linking.openURL(url),
   shareText: (message) => Share.share({ message }),
+  shareFile,
+  pickFile,
   DatePicker,
   SheetTextInput: BottomSheetTextInput,
 };

@@ -7,6 +7,8 @@ import { onBackButton } from './backButton.js';
 import DatePicker from './DatePicker.js';
 import { readLocale } from './locale.js';
 import { watchNetwork } from './network.js';
+import { pickFile } from './pickFile.js';
+import { shareFile } from './shareFile.js';
 
 // As on a phone, screens that are not in front leave the page.
 enableScreens();
@@ -20,6 +22,8 @@ const services = {
   openSocket: (url, protocols) => new WebSocket(url, protocols),
   openUrl: async (url) => window.open(url),
   shareText: (message) => navigator.clipboard.writeText(message),
+  shareFile,
+  pickFile,
   DatePicker,
   SheetTextInput: TextInput,
 };

@@ -39,11 +39,20 @@ CREATE TABLE users (
   teamId TEXT REFERENCES teams (id),
   active INTEGER NOT NULL DEFAULT 1,
   staffNumber TEXT,
+  expectedToClockIn INTEGER NOT NULL DEFAULT 1,
   language TEXT NOT NULL,
   joinedAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX usersByRole ON users (orgId, role);
 CREATE INDEX usersByTeam ON users (teamId);
+
+-- The times a person was deactivated. `untilAt` is null while they still are.
+CREATE TABLE inactivePeriods (
+  userId TEXT NOT NULL REFERENCES users (id),
+  fromAt INTEGER NOT NULL,
+  untilAt INTEGER
+) STRICT;
+CREATE INDEX inactivePeriodsByUser ON inactivePeriods (userId);
 
 CREATE TABLE sessions (
   tokenHash TEXT PRIMARY KEY,

@@ -8,7 +8,10 @@ CREATE TABLE clockEvents (
   clientId TEXT NOT NULL,
   source TEXT NOT NULL,
   receivedAt INTEGER NOT NULL,
-  review TEXT,
+  -- Why it was set aside on arrival. Causes that depend on its neighbours are worked out on reading.
+  held TEXT,
+  confirmed INTEGER NOT NULL DEFAULT 0,
+  voided INTEGER NOT NULL DEFAULT 0,
   UNIQUE (userId, clientId)
 ) STRICT;
-CREATE INDEX clockEventsByTime ON clockEvents (userId, at, type);
+CREATE INDEX clockEventsByTime ON clockEvents (userId, at, type, held, confirmed) WHERE voided = 0;

@@ -2,7 +2,7 @@ import { toHours, toIso } from '@punchline/rules/time';
 import { loadCalendar } from '../calendar/calendar.js';
 import { peopleInScope } from '../scope.js';
 import { findUsers } from '../users/queries.js';
-import { attendanceOf } from './attendance.js';
+import { attendanceOf } from '../calendar/attendance.js';
 
 function read(db, query, now) {
   const calendar = loadCalendar(db, query.actor.orgId, now);

@@ -11,8 +11,7 @@ export const findEventByClientId = (db, userId, clientId) =>
   sql(db, 'SELECT * FROM clockEvents WHERE userId = ? AND clientId = ?').get(userId, clientId);
 
 export const eventsBetween = (db, userId, from, until) =>
-  sql(db, 'SELECT * FROM clockEvents WHERE userId = ? AND at >= ? AND at < ? ORDER BY at').all(
-    userId,
-    from,
-    until,
-  );
+  sql(
+    db,
+    'SELECT * FROM clockEvents WHERE userId = ? AND at >= ? AND at < ? AND voided = 0 ORDER BY at',
+  ).all(userId, from, until);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND, toIso } from '@punchline/rules/time';
-import { attendanceOf } from '../attendance/attendance.js';
+import { attendanceOf } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { ruleBroken } from '../http/errors.js';
 import { publish } from '../notifications/publish.js';

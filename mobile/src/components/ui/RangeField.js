@@ -1,0 +1,63 @@
+import { addDays, addMonths, monthOf, monthRange } from '@punchline/rules/time';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import DateField from './DateField.js';
+import Row from './Row.js';
+import SelectField from './SelectField.js';
+import Stack from './Stack.js';
+
+const PRESETS = {
+  allTime: () => ({}),
+  last7Days: (today) => ({ from: addDays(today, -6), to: today }),
+  last30Days: (today) => ({ from: addDays(today, -29), to: today }),
+  thisMonth: (today) => monthRange(monthOf(today)),
+  lastMonth: (today) => monthRange(addMonths(monthOf(today), -1)),
+  thisYear: (today) => ({ from: `${today.slice(0, 4)}-01-01`, to: `${today.slice(0, 4)}-12-31` }),
+};
+
+export const BOUNDED_PRESETS = Object.keys(PRESETS).filter((preset) => preset !== 'allTime');
+
+export const presetRange = (preset, today) => ({ preset, ...PRESETS[preset](today) });
+
+/** A range of days, `{ preset, from, to }`: one of the `presets`, or two dates of the user's own. */
+export default function RangeField({ value, onChange, presets = Object.keys(PRESETS), error }) {
+  const { t } = useTranslation();
+  const today = useFormat().today();
+  const options = [...presets, 'custom'].map((preset) => ({
+    value: preset,
+    label: t(`range.${preset}`),
+  }));
+  const { from = today, to = today } = value;
+  const setDates = (first, last) => onChange({ preset: 'custom', from: first, to: last });
+  const choose = (preset) =>
+    preset === 'custom' ? setDates(from, to) : onChange(presetRange(preset, today));
+  return (
+    <Stack gap="md">
+      <SelectField
+        label={t('range.label')}
+        options={options}
+        value={value.preset}
+        onChange={choose}
+        error={error}
+      />
+      {value.preset === 'custom' && (
+        <Row gap="md" align="flex-start">
+          <Stack grow>
+            <DateField
+              label={t('range.from')}
+              value={from}
+              onChange={(date) => setDates(date, date > to ? date : to)}
+            />
+          </Stack>
+          <Stack grow>
+            <DateField
+              label={t('range.to')}
+              value={to}
+              onChange={(date) => setDates(date < from ? date : from, date)}
+            />
+          </Stack>
+        </Row>
+      )}
+    </Stack>
+  );
+}
