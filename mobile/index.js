@@ -5,9 +5,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { Linking, Share } from 'react-native';
 import App from './App.js';
+import { alerts } from './src/device/alerts.js';
 import { onBackButton } from './src/device/backButton.js';
 import DatePicker from './src/device/DatePicker.js';
 import { readLocale } from './src/device/locale.js';
+import { location } from './src/device/location.js';
 import { watchNetwork } from './src/device/network.js';
 import { pickFile } from './src/device/pickFile.js';
 import { shareFile } from './src/device/shareFile.js';
@@ -16,6 +18,8 @@ import { secureStore } from './src/device/secureStore.js';
 const services = {
   storage: AsyncStorage,
   secureStore,
+  alerts,
+  location,
   readLocale,
   watchNetwork,
   onBackButton,

@@ -3,9 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { alerts } from './alerts.js';
 import { onBackButton } from './backButton.js';
 import DatePicker from './DatePicker.js';
 import { readLocale } from './locale.js';
+import { location } from './location.js';
 import { watchNetwork } from './network.js';
 import { pickFile } from './pickFile.js';
 import { shareFile } from './shareFile.js';
@@ -16,6 +18,8 @@ enableScreens();
 const services = {
   storage: AsyncStorage,
   secureStore: AsyncStorage,
+  alerts,
+  location,
   readLocale,
   watchNetwork,
   onBackButton,

@@ -1,12 +1,16 @@
 import { DAY, addDays, datesIn, weekdayOf } from '@punchline/rules/time';
 import { instantOf, wallClock } from '@punchline/rules/zone';
 import { createRandom } from '../testing/random.js';
+import { planAnnouncements } from './announcements.js';
+import { planCalendar } from './calendar.js';
+import { planLeave } from './leave.js';
+import { planReminders } from './reminders.js';
 import { planClock } from './clock.js';
 import { planLeads } from './leads.js';
 import { addPeople } from './people.js';
 
 const HISTORY_DAYS = 90;
-const PLANS = [planClock, planLeads];
+const PLANS = [planCalendar, planLeave, planClock, planLeads, planReminders, planAnnouncements];
 
 /**
  * Lives through a company's last months on a memory server, by way of its API. Each plan books
@@ -21,12 +25,15 @@ export async function fillSampleCompany(server) {
   const today = wallClock(utcOffsets, now).date;
   const days = datesIn(addDays(today, -HISTORY_DAYS), today);
   const steps = [];
+  // Holds `${userId} ${date}` for each day that an earlier plan keeps someone away from work.
+  const daysOff = new Set();
   for (const plan of PLANS) {
     await plan({
       ...company,
       now,
       today,
       days,
+      daysOff,
       workdays: days.filter((date) => weekdayOf(date) <= 5),
       random: createRandom(2027),
       instantOf: (date, time) => instantOf(utcOffsets, date, time),

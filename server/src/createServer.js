@@ -7,7 +7,9 @@ import { createContext } from './context.js';
 import { answerError, notFound } from './http/errors.js';
 import { logRequests } from './http/requestLog.js';
 import { mountRoutes } from './http/router.js';
+import { resumeImports } from './imports/resume.js';
 import { serveLive } from './live/endpoint.js';
+import { startMailQueue } from './mail/queue.js';
 import { routes } from './routes.js';
 import { StartupError } from './settings.js';
 
@@ -48,6 +50,8 @@ export function createServer({ middleware = [], ...parts }) {
         const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.message;
         throw new StartupError(`Cannot listen on port ${port}: ${cause}. Set PORT to a free one.`);
       });
+      startMailQueue(context);
+      resumeImports(context);
       return `http://${host}:${httpServer.address().port}`;
     },
     async close() {

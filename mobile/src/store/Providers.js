@@ -6,8 +6,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashScreen from '../components/ui/CrashScreen.js';
 import ToastHost from '../components/ui/ToastHost.js';
 import NavigationProvider from '../navigation/NavigationProvider.js';
+import { AlertsProvider } from './AlertsContext.js';
 import { ConfirmProvider } from './ConfirmContext.js';
 import { LanguageProvider } from './LanguageContext.js';
+import { OutboxProvider } from './OutboxContext.js';
 import QueryProvider from './QueryProvider.js';
 import { ServicesContext } from './ServicesContext.js';
 import { SessionProvider } from './SessionContext.js';
@@ -22,11 +24,15 @@ export default function Providers({ services, serverUrl, children }) {
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <SessionProvider builtInServerUrl={serverUrl}>
                   <QueryProvider>
-                    <NavigationProvider>
-                      <ConfirmProvider>
-                        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                      </ConfirmProvider>
-                    </NavigationProvider>
+                    <OutboxProvider>
+                      <NavigationProvider>
+                        <AlertsProvider>
+                          <ConfirmProvider>
+                            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                          </ConfirmProvider>
+                        </AlertsProvider>
+                      </NavigationProvider>
+                    </OutboxProvider>
                   </QueryProvider>
                 </SessionProvider>
               </ErrorBoundary>

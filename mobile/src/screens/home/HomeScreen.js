@@ -1,4 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import AnnouncementsCard from '../../components/announcements/AnnouncementsCard.js';
+import CorrectionsCard from '../../components/corrections/CorrectionsCard.js';
+import LeaveApprovalsCard from '../../components/leave/LeaveApprovalsCard.js';
+import ChecklistCard from '../../components/people/ChecklistCard.js';
+import RemindersCard from '../../components/reminders/RemindersCard.js';
 import ClockCard from '../../components/clock/ClockCard.js';
 import NotificationsButton from '../../components/notifications/NotificationsButton.js';
 import TeamTodayCard from '../../components/reports/TeamTodayCard.js';
@@ -7,14 +12,19 @@ import { useSession } from '../../store/SessionContext.js';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  const { user, isManager } = useSession();
+  const { user, isAdmin, isManager } = useSession();
   return (
     <Screen
       title={t('home.greeting', { name: user.name.split(' ')[0] })}
       actions={<NotificationsButton />}
     >
       <ClockCard />
+      {isAdmin && <ChecklistCard />}
+      {isManager && <LeaveApprovalsCard />}
+      {isManager && <CorrectionsCard />}
       {isManager && <TeamTodayCard />}
+      <RemindersCard />
+      <AnnouncementsCard />
     </Screen>
   );
 }
