@@ -19,10 +19,11 @@ export const activeRecipients = (db, userIds) =>
     'SELECT id, language FROM users WHERE active AND id IN (SELECT value FROM json_each(?))',
   ).all(JSON.stringify(userIds));
 
-export const notificationsBefore = (db, userId, [at, seq], count) =>
+export const notificationsBefore = (db, { userId, unread }, [at, seq], count) =>
   sql(
     db,
     `SELECT * FROM notifications WHERE userId = ? AND (at, seq) < (?, ?)
+       ${unread ? 'AND read = 0' : ''}
      ORDER BY at DESC, seq DESC LIMIT ?`,
   ).all(userId, at, seq, count);
 
@@ -35,3 +36,9 @@ export const setRead = (db, userId, id, read) =>
     id,
     userId,
   );
+
+export const setAllRead = (db, userId) =>
+  sql(db, 'UPDATE notifications SET read = 1 WHERE userId = ? AND read = 0').run(userId);
+
+export const removeNotificationGroup = (db, groupKey) =>
+  sql(db, 'DELETE FROM notifications WHERE groupKey = ?').run(groupKey);

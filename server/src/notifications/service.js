@@ -2,10 +2,11 @@ import { orNotFound } from '../http/errors.js';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
 import { presentNotification } from './present.js';
 import { publish } from './publish.js';
-import { countUnread, notificationsBefore, setRead } from './queries.js';
+import { countUnread, notificationsBefore, setAllRead, setRead } from './queries.js';
 
-export function listNotifications({ db }, actor, { limit, cursor }, t) {
-  const rows = notificationsBefore(db, actor.id, positionOf(cursor, [NEWEST, NEWEST]), limit + 1);
+export function listNotifications({ db }, actor, { unread, limit, cursor }, t) {
+  const position = positionOf(cursor, [NEWEST, NEWEST]);
+  const rows = notificationsBefore(db, { userId: actor.id, unread }, position, limit + 1);
   return {
     ...toPage(rows, {
       limit,
@@ -21,4 +22,10 @@ export const markNotification = (context, actor, id, { read }, t) =>
     const row = orNotFound(setRead(context.db, actor.id, id, read));
     publish(context, { event: 'notification.changed', refId: id, viewers: [actor.id] });
     return presentNotification(row, t);
+  });
+
+export const markAllRead = (context, actor) =>
+  context.transaction(() => {
+    setAllRead(context.db, actor.id);
+    publish(context, { event: 'notification.changed', refId: actor.id, viewers: [actor.id] });
   });

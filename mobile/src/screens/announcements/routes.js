@@ -1,1 +1,20 @@
-export const announcementRoutes = [];
+import { ADMINS } from '@punchline/rules/schemas/people';
+import AnnouncementFormScreen from './AnnouncementFormScreen.js';
+import AnnouncementScreen from './AnnouncementScreen.js';
+import AnnouncementsScreen from './AnnouncementsScreen.js';
+
+export const announcementRoutes = [
+  {
+    name: 'Announcements',
+    path: 'announcements',
+    component: AnnouncementsScreen,
+    menu: { section: 'general', icon: 'megaphone-outline', label: 'announcements:title' },
+  },
+  { name: 'Announcement', path: 'announcements/:id', component: AnnouncementScreen },
+  {
+    name: 'AnnouncementForm',
+    path: 'announcement-form',
+    component: AnnouncementFormScreen,
+    roles: ADMINS,
+  },
+];

@@ -1,20 +1,40 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMarkNotification, useNotifications } from '../../api/notifications.js';
-import Card from '../../components/ui/Card.js';
-import Chip from '../../components/ui/Chip.js';
+import { useMarkAllRead, useNotifications, useUnreadCount } from '../../api/notifications.js';
+import NotificationCard from '../../components/notifications/NotificationCard.js';
+import Button from '../../components/ui/Button.js';
 import EmptyState from '../../components/ui/EmptyState.js';
-import ListRow from '../../components/ui/ListRow.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
-import { useFormat } from '../../hooks/useFormat.js';
+import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 
 export default function NotificationsScreen() {
   const { t } = useTranslation('notifications');
-  const format = useFormat();
-  const notifications = useNotifications();
-  const mark = useMarkNotification();
+  const [tab, setTab] = useState('all');
+  const notifications = useNotifications({ unread: tab === 'unread' });
+  const unread = useUnreadCount();
+  const markAll = useMarkAllRead();
+  const tabs = [
+    { value: 'all', label: t('all') },
+    { value: 'unread', label: unread ? t('unreadCount', { unread }) : t('unread') },
+  ];
   return (
-    <Screen title={t('title')} scroll={false}>
+    <Screen
+      title={t('title')}
+      scroll={false}
+      toolbar={<SegmentedTabs options={tabs} value={tab} onChange={setTab} />}
+      footer={
+        unread > 0 && (
+          <Button
+            variant="soft"
+            icon="checkmark-done"
+            label={t('markAllRead')}
+            busy={markAll.isPending}
+            onPress={() => markAll.mutate()}
+          />
+        )
+      }
+    >
       <PagedList
         query={notifications}
         empty={
@@ -24,17 +44,7 @@ export default function NotificationsScreen() {
             message={t('empty.message')}
           />
         }
-        renderItem={({ id, text, at, read }) => (
-          <Card flush>
-            <ListRow
-              icon="notifications-outline"
-              title={text}
-              detail={format.dateTime(at)}
-              trailing={!read && <Chip tone="info" label={t('unread')} />}
-              onPress={() => mark.mutate({ id, read: !read })}
-            />
-          </Card>
-        )}
+        renderItem={(notification) => <NotificationCard notification={notification} />}
       />
     </Screen>
   );

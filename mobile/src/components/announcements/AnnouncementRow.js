@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormat } from '../../hooks/useFormat.js';
+import ListRow from '../ui/ListRow.js';
+import Text from '../ui/Text.js';
+
+export default function AnnouncementRow({ announcement: { id, title, body, teamName, at } }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  return (
+    <ListRow
+      icon="megaphone-outline"
+      tone="violet"
+      title={title}
+      detail={[format.dateTime(at), teamName].filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('Announcement', { id })}
+    >
+      <Text variant="caption" numberOfLines={2}>
+        {body.replace(/\s+/g, ' ')}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useDownload } from '../../api/useDownload.js';
+import { useSession } from '../../store/SessionContext.js';
+import ListCard from '../ui/ListCard.js';
+import ListRow from '../ui/ListRow.js';
+import Sheet from '../ui/Sheet.js';
+import Text from '../ui/Text.js';
+
+const FORMAT_ICONS = { xlsx: 'grid-outline', csv: 'document-text-outline' };
+
+/** Exports the leads that match `filters`, and leads managers to the import. */
+export default function LeadTransferSheet({ filters, onClose }) {
+  const { t } = useTranslation('imports');
+  const navigation = useNavigation();
+  const { isManager } = useSession();
+  const download = useDownload('/lead-export', { onSuccess: onClose });
+  const preparing = download.isPending && download.variables.format;
+
+  function openImport() {
+    onClose();
+    navigation.navigate('ImportLeads');
+  }
+
+  return (
+    <Sheet title={t(isManager ? 'transfer.title' : 'transfer.exportTitle')} onClose={onClose}>
+      <Text color="muted">{t('transfer.hint')}</Text>
+      <ListCard>
+        {Object.entries(FORMAT_ICONS).map(([format, icon]) => (
+          <ListRow
+            key={format}
+            icon={icon}
+            tone="success"
+            title={t(`transfer.${format}`)}
+            disabled={download.isPending}
+            trailing={
+              preparing === format ? <ActivityIndicator aria-label={t('common:loading')} /> : null
+            }
+            onPress={() => download.mutate({ ...filters, format })}
+          />
+        ))}
+      </ListCard>
+      {isManager && (
+        <ListCard>
+          <ListRow icon="cloud-upload-outline" title={t('title')} onPress={openImport} />
+        </ListCard>
+      )}
+    </Sheet>
+  );
+}
