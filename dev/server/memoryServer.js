@@ -35,6 +35,6 @@ export async function startMemoryServer({ now = MONDAY_BEFORE_WORK, running, env
     db,
     clock,
     faults,
-    stop: server.close,
+    stop: () => server.close(0),
   };
 }

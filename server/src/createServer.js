@@ -1,17 +1,16 @@
-import { once } from 'node:events';
 import http from 'node:http';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { createContext } from './context.js';
 import { answerError, notFound } from './http/errors.js';
+import { drain, listen } from './http/listener.js';
 import { logRequests } from './http/requestLog.js';
 import { mountRoutes } from './http/router.js';
 import { resumeImports } from './imports/resume.js';
 import { serveLive } from './live/endpoint.js';
 import { startMailQueue } from './mail/queue.js';
 import { routes } from './routes.js';
-import { StartupError } from './settings.js';
 
 /**
  * Builds the whole server from the parts handed in: `db`, `clock`, `mailer`, `reports` and
@@ -39,27 +38,22 @@ export function createServer({ middleware = [], ...parts }) {
   app.use((request, response, next) => next(notFound()));
   app.use(answerError(log));
 
-  const httpServer = http.createServer(app);
+  // Outlasting a client's idle connection spares it a call that fails as the line closes.
+  const httpServer = http.createServer({ keepAliveTimeout: 75_000 }, app);
   const liveEndpoint = serveLive(httpServer, context);
 
   return {
     context,
     async listen() {
-      const { host, port } = settings;
-      await once(httpServer.listen(port, host), 'listening').catch((error) => {
-        const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.message;
-        throw new StartupError(`Cannot listen on port ${port}: ${cause}. Set PORT to a free one.`);
-      });
+      const url = await listen(httpServer, settings);
       startMailQueue(context);
       resumeImports(context);
-      return `http://${host}:${httpServer.address().port}`;
+      return url;
     },
-    async close() {
+    async close(timeToFinish) {
       context.stop();
       liveEndpoint.close();
-      httpServer.close();
-      httpServer.closeAllConnections();
-      await once(httpServer, 'close');
+      await drain(httpServer, timeToFinish);
     },
   };
 }

@@ -1,15 +1,11 @@
-import dotenv from 'dotenv';
-import { StartupError, readSettings } from './settings.js';
+import { runCommand } from './commands/runCommand.js';
 import { startServer } from './startServer.js';
 
-dotenv.config({ quiet: true });
-
-try {
-  const server = await startServer(readSettings(process.env));
-  server.context.log.info(`Punchline is listening on ${server.url}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
-} catch (error) {
-  if (!(error instanceof StartupError)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+await runCommand(async (settings) => {
+  const server = await startServer(settings);
+  await new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
+    console.log(`Punchline is listening on ${server.url}`);
+  });
+  await server.stop();
+});

@@ -1,4 +1,5 @@
 import { readFileSync, readdirSync } from 'node:fs';
+import { StartupError } from '../settings.js';
 
 const FOLDER = new URL('../../migrations/', import.meta.url);
 
@@ -10,13 +11,17 @@ export const migrations = readdirSync(FOLDER)
     script: readFileSync(new URL(file, FOLDER), 'utf8'),
   }));
 
+export const versionOf = (db) => db.pragma('user_version', { simple: true });
+
 /** Applies every migration that the database lacks, or none of them. */
 export function migrate(db, available = migrations) {
-  const current = db.pragma('user_version', { simple: true });
-  db.transaction(() => {
-    for (const { version, script } of available.filter((step) => step.version > current)) {
-      db.exec(script);
-      db.pragma(`user_version = ${version}`);
-    }
-  })();
+  const missing = available.filter(({ version }) => version > versionOf(db));
+  try {
+    db.transaction(() => {
+      for (const { version, script } of missing)
+        db.exec(script).pragma(`user_version = ${version}`);
+    })();
+  } catch (error) {
+    throw new StartupError(`The upgrade failed, and the database is as it was: ${error.message}`);
+  }
 }

@@ -1,14 +1,19 @@
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
+import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { migrate } from './migrate.js';
+import { backUp } from '../backups/folder.js';
+import { inspectFile } from './inspect.js';
+import { migrate, migrations, versionOf } from './migrate.js';
 
-export async function openDatabase({ databasePath }) {
-  await mkdir(path.dirname(databasePath), { recursive: true, mode: 0o700 });
+/** Opens the database, creating or upgrading it. An upgrade starts with a backup. */
+export async function openDatabase(settings, available = migrations) {
+  const { databasePath } = settings;
+  const version = existsSync(databasePath) ? inspectFile(databasePath, versionOf) : 0;
+  if (version > 0 && version < available.at(-1).version) await backUp(settings, Date.now());
+
   const db = new Database(databasePath);
   db.pragma('journal_mode = WAL');
   db.pragma('synchronous = FULL');
   db.pragma('foreign_keys = ON');
-  migrate(db);
+  migrate(db, available);
   return db;
 }
