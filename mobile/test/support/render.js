@@ -1,4 +1,5 @@
 import { createFakeLive } from '@punchline/dev/testing/fakeLive.js';
+import { createMemoryAlerts } from '@punchline/dev/testing/memoryAlerts.js';
 import { createMemoryStorage } from '@punchline/dev/testing/memoryStorage.js';
 import { configure, render, screen } from '@testing-library/react-native';
 import { TextInput, View } from 'react-native';
@@ -9,6 +10,7 @@ configure({ asyncUtilTimeout: 15_000 });
 export const createServices = (overrides) => ({
   storage: createMemoryStorage(),
   secureStore: createMemoryStorage(),
+  alerts: createMemoryAlerts(),
   readLocale: () => ({ languageTags: ['en-US'], timeZone: 'UTC', country: 'US', currency: 'USD' }),
   watchNetwork: () => () => {},
   onBackButton: () => () => {},

@@ -1,1 +1,10 @@
-export const reminderRoutes = [];
+import RemindersScreen from './RemindersScreen.js';
+
+export const reminderRoutes = [
+  {
+    name: 'Reminders',
+    path: 'reminders',
+    component: RemindersScreen,
+    menu: { section: 'leads', icon: 'alarm-outline', label: 'reminders:title' },
+  },
+];

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { clientId, id, instant, text } from './fields.js';
+
+const note = text(2000);
+
+export const newReminderSchema = z.object({
+  leadId: id,
+  dueAt: instant,
+  note: note.default(''),
+  clientId: clientId.optional(),
+});
+
+export const reminderChangesSchema = z
+  .object({ dueAt: instant, note, done: z.boolean() })
+  .partial();
