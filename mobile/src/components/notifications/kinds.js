@@ -23,4 +23,6 @@ export const NOTIFICATION_KINDS = {
     tone: 'violet',
     destinationOf: ({ refId }) => ({ screen: 'Announcement', params: { id: refId } }),
   },
+  // These always name their own screen.
+  system: { icon: 'warning-outline', tone: 'danger' },
 };
