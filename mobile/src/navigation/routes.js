@@ -3,6 +3,7 @@ import { attendanceRoutes } from '../screens/attendance/routes.js';
 import { auditRoutes } from '../screens/audit/routes.js';
 import { clockRoutes } from '../screens/clock/routes.js';
 import { importRoutes } from '../screens/imports/routes.js';
+import { leadReportRoutes } from '../screens/leadReports/routes.js';
 import { leadRoutes } from '../screens/leads/routes.js';
 import { leaveRoutes } from '../screens/leave/routes.js';
 import { notificationRoutes } from '../screens/notifications/routes.js';
@@ -26,6 +27,7 @@ export const stackRoutes = [
   ...leadRoutes,
   ...reminderRoutes,
   ...statusRoutes,
+  ...leadReportRoutes,
   ...importRoutes,
   ...attendanceRoutes,
   ...clockRoutes,
