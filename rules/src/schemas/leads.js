@@ -1,24 +1,114 @@
 import { z } from 'zod';
-import { clientId, email, id, name, optional, saying, text, typedNumber } from './fields.js';
+import { fitsMilli, readMoney } from '../money.js';
+import {
+  clientId,
+  date,
+  email,
+  id,
+  name,
+  optional,
+  page,
+  requiredText,
+  saying,
+  text,
+} from './fields.js';
 
 export const LEAD_SOURCES = ['referral', 'web', 'call', 'walk_in', 'other'];
+
+/** Merging deletes a lead too. */
+export const mayDeleteLead = (user, lead) => user.role === 'admin' || lead.ownerId === user.id;
 
 const phone = text(60)
   .transform((typed) => typed.replace(/\p{Cf}/gu, '').trim())
   .refine(
-    (typed) => /^\+?\d{7,20}$/.test(typed.replace(/[\s.()\p{Pd}]/gu, '')),
+    (typed) => /^\+?\d{7,20}$/.test(typed.replace(/[\s.()[\]\p{Pd}]/gu, '')),
     saying('validation:phone'),
   );
 
-export const newLeadSchema = z.object({
-  name,
+function readTypedMoney(typed, check) {
+  if (typeof typed !== 'string' || typed.length > 60) return typed;
+  const { value, problem } = readMoney(typed);
+  if (!problem) return value;
+  const ways = { whole: typed.replace(/\D/g, ''), decimal: `${typed.match(/\d+[.,]\d+/)}0` };
+  check.addIssue({ code: 'custom', input: typed, ...saying(`leads:validation.${problem}`, ways) });
+  return z.NEVER;
+}
+
+const money = z.preprocess(
+  readTypedMoney,
+  z.number().min(0).max(1e11).refine(fitsMilli, saying('leads:validation.decimals')),
+);
+
+const source = z.enum(LEAD_SOURCES);
+const notes = text(10000);
+const lostReason = optional(text(120));
+const repeatable = { clientId: clientId.optional() };
+
+export const leadChangesSchema = z.object({
+  name: name.optional(),
   company: optional(text(120)),
   phone: optional(phone),
   email: optional(email),
-  source: z.enum(LEAD_SOURCES).default('other'),
-  value: optional(typedNumber(z.number().min(0).max(1e10))),
+  source: source.optional(),
+  value: optional(money),
   statusId: id.optional(),
   ownerId: id.optional(),
-  notes: text(10000).default(''),
-  clientId: clientId.optional(),
+  notes: notes.optional(),
+  lostReason,
+  ...repeatable,
 });
+
+export const newLeadSchema = leadChangesSchema.extend({
+  name,
+  source: source.default('other'),
+  notes: notes.default(''),
+});
+
+export const lostReasonSchema = z.object({ lostReason });
+
+export const noteSchema = z.object({ text: requiredText(10000), ...repeatable });
+
+export const mergeSchema = z.object({ duplicateId: id, ...repeatable });
+
+export const contactQuery = z.object({
+  phone: optional(text(60)),
+  email: optional(text(254)),
+  exceptId: optional(id),
+  ...page,
+});
+
+export const leadFiltersSchema = z.object({
+  q: optional(text(200)),
+  statusId: optional(id),
+  ownerId: optional(id),
+  source: optional(source),
+  kind: optional(z.enum(['open', 'won', 'lost'])),
+  createdFrom: optional(date),
+  createdTo: optional(date),
+  closedFrom: optional(date),
+  closedTo: optional(date),
+  lostReason,
+});
+
+export const leadListQuery = leadFiltersSchema.extend(page);
+
+export const ownLeadsQuery = z.object({ version: optional(text(64)) });
+
+const ids = z.array(id).max(10000);
+
+export const bulkChangeSchema = z
+  .object({
+    ids: ids.min(1).optional(),
+    // A mistyped filter must not widen the change to every lead.
+    filters: leadFiltersSchema.strict().optional(),
+    exceptIds: ids.default([]),
+    statusId: id.optional(),
+    ownerId: id.optional(),
+    lostReason,
+    ...repeatable,
+  })
+  .refine((body) => !body.ids !== !body.filters, saying('validation:invalid', { field: 'ids' }))
+  .refine(
+    (body) => !body.statusId !== !body.ownerId,
+    saying('validation:invalid', { field: 'statusId' }),
+  );

@@ -1,19 +1,110 @@
 import { pageQuery } from '@punchline/rules/schemas/fields';
-import { newLeadSchema } from '@punchline/rules/schemas/leads';
+import {
+  bulkChangeSchema,
+  contactQuery,
+  leadChangesSchema,
+  leadFiltersSchema,
+  leadListQuery,
+  mergeSchema,
+  newLeadSchema,
+  noteSchema,
+  ownLeadsQuery,
+} from '@punchline/rules/schemas/leads';
 import { createdOnce } from '../http/replies.js';
-import { createLead, listLeads } from './service.js';
+import { requireLead } from './access.js';
+import { changeLeads } from './bulk.js';
+import { possibleDuplicates } from './duplicates.js';
+import { countLeads, listLeads, ownLeads } from './list.js';
+import { mergeLeads } from './merge.js';
+import { once } from './once.js';
+import { presentLead } from './present.js';
+import { createLead, deleteLead, updateLead } from './service.js';
+import { addNote, listActivities } from './timeline.js';
+
+/** A route whose body may hold a `clientId`, which makes it safe to repeat. */
+const repeatable = ({ handle, creates, ...route }) => ({
+  ...route,
+  handle(call) {
+    const { context, actor, params, body } = call;
+    const action = `${route.method} ${route.path} ${params.id ?? ''}`;
+    const outcome = once(context, actor, { action, clientId: body.clientId }, () => handle(call));
+    return creates ? createdOnce(outcome) : outcome.record;
+  },
+});
 
 export const leadRoutes = [
   {
     method: 'GET',
     path: '/leads',
-    query: pageQuery,
+    query: leadListQuery,
     handle: ({ context, actor, query }) => listLeads(context, actor, query),
   },
   {
+    method: 'GET',
+    path: '/leads/count',
+    query: leadFiltersSchema,
+    handle: ({ context, actor, query }) => countLeads(context, actor, query),
+  },
+  {
+    method: 'GET',
+    path: '/leads/own',
+    query: ownLeadsQuery,
+    handle: ({ context, actor, query }) => ownLeads(context, actor, query.version),
+  },
+  {
+    method: 'GET',
+    path: '/leads/duplicates',
+    query: contactQuery,
+    handle: ({ context, actor, query }) => possibleDuplicates(context, actor, query),
+  },
+  repeatable({
     method: 'POST',
     path: '/leads',
     body: newLeadSchema,
-    handle: ({ context, actor, body }) => createdOnce(createLead(context, actor, body)),
+    creates: true,
+    handle: ({ context, actor, body }) => createLead(context, actor, body),
+  }),
+  repeatable({
+    method: 'POST',
+    path: '/leads/bulk',
+    body: bulkChangeSchema,
+    handle: ({ context, actor, body }) => changeLeads(context, actor, body),
+  }),
+  {
+    method: 'GET',
+    path: '/leads/:id',
+    handle: ({ context: { db }, actor, params }) =>
+      presentLead(db, requireLead(db, actor, params.id)),
   },
+  repeatable({
+    method: 'PATCH',
+    path: '/leads/:id',
+    body: leadChangesSchema,
+    handle: ({ context, actor, params, body }) => updateLead(context, actor, params.id, body),
+  }),
+  {
+    method: 'DELETE',
+    path: '/leads/:id',
+    handle: ({ context, actor, params }) => deleteLead(context, actor, params.id),
+  },
+  repeatable({
+    method: 'POST',
+    path: '/leads/:id/merge',
+    body: mergeSchema,
+    handle: ({ context, actor, params, body }) => mergeLeads(context, actor, params.id, body),
+  }),
+  {
+    method: 'GET',
+    path: '/leads/:id/activities',
+    query: pageQuery,
+    handle: ({ context, actor, params, query, t }) =>
+      listActivities(context, actor, params.id, query, t),
+  },
+  repeatable({
+    method: 'POST',
+    path: '/leads/:id/activities',
+    body: noteSchema,
+    creates: true,
+    handle: ({ context, actor, params, body, t }) => addNote(context, actor, params.id, body, t),
+  }),
 ];

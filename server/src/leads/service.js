@@ -1,63 +1,77 @@
-import { randomUUID } from 'node:crypto';
-import { toIso } from '@punchline/rules/time';
-import { ruleBroken } from '../http/errors.js';
-import { NEWEST, positionOf, toPage } from '../http/paging.js';
-import { publish } from '../notifications/publish.js';
-import { isInScope, peopleInScope, viewersOf } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
-import { findLeadByClientId, insertLead, leadsOwnedBy } from './queries.js';
+import {
+  requireLead,
+  requireOwner,
+  requireReasonToFit,
+  requireRightToDelete,
+  requireStatus,
+} from './access.js';
+import { addActivity } from './activities.js';
+import { changeOwner, changeStatus } from './moves.js';
+import { announce, noticeTo } from './notices.js';
+import { presentLead } from './present.js';
+import { differences, removeLeads, storeEdits, storeLeads } from './store.js';
 
-const presentLead = ({ seq, valueMilli, ...lead }) => ({
-  ...lead,
-  value: valueMilli === null ? null : valueMilli / 1000,
-  createdAt: toIso(lead.createdAt),
-  updatedAt: toIso(lead.updatedAt),
-  closedAt: toIso(lead.closedAt),
-  deleted: Boolean(lead.deleted),
-});
-
-export function listLeads({ db }, actor, { limit, cursor }) {
-  const rows = leadsOwnedBy(db, peopleInScope(db, actor), positionOf(cursor, [NEWEST]), limit + 1);
-  return toPage(rows, { limit, keyOf: (row) => [row.seq], present: presentLead });
-}
-
-export const createLead = (context, actor, { value, statusId, ownerId = actor.id, ...fields }) =>
+export const createLead = (context, actor, { ownerId = actor.id, ...fields }) =>
   context.transaction(() => {
     const { db, clock } = context;
-    const repeated = findLeadByClientId(db, actor.id, fields.clientId);
-    if (repeated) return { record: presentLead(repeated), isNew: false };
+    const firstOpen = statusesOf(db, actor.orgId).find(({ kind }) => kind === 'open');
+    const status = fields.statusId ? requireStatus(db, actor, fields.statusId) : firstOpen;
+    requireReasonToFit(status, fields.lostReason);
+    if (ownerId !== actor.id) requireOwner(db, actor, ownerId);
 
-    const status = statusesOf(db, actor.orgId).find(({ id, kind }) =>
-      statusId ? id === statusId : kind === 'open',
-    );
-    if (!status) throw ruleBroken('leads:errors.unknown_status', { field: 'statusId' });
-    if (!isInScope(db, actor, ownerId))
-      throw ruleBroken('leads:errors.invalid_owner', { field: 'ownerId' });
+    const leads = storeLeads(context, [
+      {
+        ...fields,
+        orgId: actor.orgId,
+        statusId: status.id,
+        ownerId,
+        createdBy: actor.id,
+        firstContactAt: status.id === firstOpen.id ? null : clock(),
+      },
+    ]);
+    announce(context, actor, leads, [noticeTo(ownerId, 'assigned', leads)]);
+    return presentLead(db, leads[0]);
+  });
 
-    const lead = insertLead(db, {
-      ...fields,
-      id: randomUUID(),
-      orgId: actor.orgId,
-      valueMilli: value == null ? null : Math.round(value * 1000),
-      statusId: status.id,
-      ownerId,
-      closedAt: status.kind === 'open' ? null : clock(),
-      createdBy: actor.id,
-      createdAt: clock(),
-    });
-    publish(context, {
-      event: 'lead.updated',
-      refId: lead.id,
-      actorId: actor.id,
-      viewers: viewersOf(db, ownerId),
-      notices: [
-        {
-          to: [ownerId],
-          kind: 'lead',
-          key: 'leads:notices.assigned',
-          params: { actor: actor.name, lead: lead.name },
-        },
-      ],
-    });
-    return { record: presentLead(lead), isNew: true };
+function edit(context, actor, lead, details) {
+  const changes = differences(lead, details);
+  if (changes.length === 0) return [];
+  storeEdits(context.db, lead, changes);
+  addActivity(context, {
+    leadId: lead.id,
+    userId: actor.id,
+    type: 'edited',
+    key: 'leads:timeline.edited',
+    params: { changes },
+  });
+  return [noticeTo(lead.ownerId, 'edited', [{ ...lead, ...details }])];
+}
+
+export const updateLead = (context, actor, id, { statusId, ownerId, lostReason, ...details }) =>
+  context.transaction(() => {
+    const { db } = context;
+    const lead = requireLead(db, actor, id);
+    const status = requireStatus(db, actor, statusId ?? lead.statusId);
+    requireReasonToFit(status, lostReason);
+    const isMoved = status.id !== lead.statusId;
+    const newOwner = ownerId && ownerId !== lead.ownerId && requireOwner(db, actor, ownerId);
+    const leads = [{ ...lead, ...details }];
+
+    // A person is told once of a save, and of its weightiest part.
+    let notices = edit(context, actor, lead, isMoved ? details : { ...details, lostReason });
+    if (isMoved)
+      notices = changeStatus(context, actor, leads, status, { lostReason, isContact: true });
+    if (newOwner) notices = changeOwner(context, actor, leads, newOwner);
+    if (notices.length > 0)
+      announce(context, actor, [lead, { ...lead, ownerId: ownerId ?? lead.ownerId }], notices);
+    return presentLead(db, lead);
+  });
+
+export const deleteLead = (context, actor, id) =>
+  context.transaction(() => {
+    const lead = requireLead(context.db, actor, id);
+    requireRightToDelete(actor, lead);
+    removeLeads(context, [lead.id]);
+    announce(context, actor, [lead], [noticeTo(lead.ownerId, 'deleted', [lead])]);
   });

@@ -1,0 +1,51 @@
+import { toIso } from '@punchline/rules/time';
+import { NEWEST, positionOf, toPage } from '../http/paging.js';
+import { requireLead } from './access.js';
+import { activitiesBefore, addActivity, findActivity } from './activities.js';
+import { announce, noticeTo } from './notices.js';
+
+function describeValue(field, value, t) {
+  if (value === null || value === '') return t('leads:timeline.empty');
+  if (field === 'source') return t(`leads:sources.${value}`);
+  return field === 'value' ? t('leads:timeline.amount', { value }) : value;
+}
+
+function describeChange({ field, ...values }, t) {
+  const shown = Object.values(values).map((value) => describeValue(field, value, t));
+  return `${t(`leads:fields.${field}`)}: ${shown.join(' → ')}`;
+}
+
+function presentActivity({ id, leadId, userId, userName, type, textKey, params, at }, t) {
+  const { changes = [], clientId = null, ...values } = JSON.parse(params);
+  const lines = [
+    values.text ?? t(textKey, values),
+    ...changes.map((one) => describeChange(one, t)),
+  ];
+  const text = lines.join('\n');
+  return { id, leadId, userId, userName, type, text, changes, clientId, at: toIso(at) };
+}
+
+export function listActivities({ db }, actor, leadId, { limit, cursor }, t) {
+  const { id } = requireLead(db, actor, leadId);
+  return toPage(activitiesBefore(db, id, positionOf(cursor, [NEWEST, NEWEST]), limit + 1), {
+    limit,
+    keyOf: (row) => [row.at, row.seq],
+    present: (row) => presentActivity(row, t),
+  });
+}
+
+export const addNote = (context, actor, leadId, note, t) =>
+  context.transaction(() => {
+    const lead = requireLead(context.db, actor, leadId);
+    const seq = addActivity(context, {
+      leadId: lead.id,
+      userId: actor.id,
+      type: 'note',
+      key: 'leads:timeline.note',
+      params: note,
+      // A manager's "please call her" is not contact.
+      isContact: actor.id === lead.ownerId,
+    });
+    announce(context, actor, [lead], [noticeTo(lead.ownerId, 'noted', [lead])]);
+    return presentActivity(findActivity(context.db, seq), t);
+  });
