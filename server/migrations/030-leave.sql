@@ -22,6 +22,8 @@ CREATE TABLE leaveRequests (
 CREATE INDEX leaveRequestsByUser ON leaveRequests (userId, start);
 CREATE INDEX leaveRequestsByOrganisation ON leaveRequests (orgId, start);
 CREATE INDEX pendingLeaveRequests ON leaveRequests (orgId, start) WHERE status = 'pending';
+CREATE INDEX guestLeaveRequests ON leaveRequests (orgId, guestReviewerIds, id)
+  WHERE guestReviewerIds IS NOT NULL;
 
 CREATE TABLE leaveRevocations (
   id TEXT PRIMARY KEY,

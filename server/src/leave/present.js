@@ -1,0 +1,80 @@
+import { countDays } from '@punchline/rules/leave/balance';
+import { toIso } from '@punchline/rules/time';
+import { peopleInScope } from '../scope.js';
+import { balancesCharged, ledgerFor } from './ledger.js';
+import { revocationsOf, unrevokedDates } from './queries.js';
+import { audienceOf } from './reviewers.js';
+
+const MOST_OTHERS_NAMED = 5;
+
+/** Who else is off on a request's working days, its own team first. */
+function othersOff(ledger, userIds, request, charges) {
+  const dates = new Set(charges.map(({ date }) => date));
+  const people = new Map();
+  for (const { userId, name, teamId, date, status } of ledger.bookedWorkdays(
+    userIds,
+    request.start,
+    request.end,
+  )) {
+    if (userId === request.userId || !dates.has(date)) continue;
+    const person = people.get(userId) ?? {
+      userId,
+      name,
+      sameTeam: teamId === request.teamId,
+      start: date,
+    };
+    people.set(userId, {
+      ...person,
+      end: date,
+      status: person.status === 'approved' ? 'approved' : status,
+    });
+  }
+  const ordered = [...people.values()].sort((a, b) => b.sameTeam - a.sameTeam);
+  return { count: people.size, people: ordered.slice(0, MOST_OTHERS_NAMED) };
+}
+
+/** Gives the function that turns a stored request into what `actor` may read of it. */
+export function presenterFor(context, actor) {
+  const { db } = context;
+  const ledger = ledgerFor(context, actor);
+  let scope;
+
+  const factsForReview = (request, charges, { inScope }) => ({
+    balances: inScope.includes(actor.id) ? balancesCharged(ledger, request, charges) : [],
+    othersOff: othersOff(ledger, (scope ??= peopleInScope(db, actor)), request, charges),
+  });
+
+  return (request) => {
+    const { id, userId, userName, type, start, end, status, reviewerId, reviewerName } = request;
+    const audience = audienceOf(db, request);
+    const isReviewer = audience.reviewers.includes(actor.id);
+    const canReview = isReviewer && status === 'pending';
+    const confided = (words) => (isReviewer || userId === actor.id ? words : null);
+    const charges = ledger.chargesOf(request, unrevokedDates(db, request));
+    return {
+      id,
+      userId,
+      userName,
+      type,
+      start,
+      end,
+      halfDay: Boolean(request.halfDay),
+      days: countDays(charges),
+      reason: confided(request.reason),
+      status,
+      reviewerId,
+      reviewerName,
+      reviewNote: confided(request.reviewNote),
+      createdAt: toIso(request.createdAt),
+      closedAt: toIso(request.closedAt),
+      revocations: revocationsOf(db, id).map((revocation) => ({
+        ...revocation,
+        reason: confided(revocation.reason),
+        at: toIso(revocation.at),
+      })),
+      hasNoReviewer: status === 'pending' && audience.reviewers.length === 0,
+      canReview,
+      ...(canReview && factsForReview(request, charges, audience)),
+    };
+  };
+}

@@ -1,0 +1,29 @@
+import { notFound, orNotFound } from '../http/errors.js';
+import { viewersOf } from '../scope.js';
+import { activeAdminIds, findUser } from '../users/queries.js';
+import { activeSupervisorIds, findRequest } from './queries.js';
+
+/**
+ * The ids of a request's `reviewers` and `viewers`. `guests` are the Supervisors that an only
+ * Admin's request goes to: they see that request, though its person may not be `inScope`.
+ */
+export function audienceOf(db, request) {
+  const { userId, orgId } = request;
+  const inScope = viewersOf(db, userId);
+  const isAdmins = findUser(db, userId).role === 'admin';
+  const usual = (isAdmins ? activeAdminIds(db, orgId) : inScope).filter((id) => id !== userId);
+  const guests = guestsOf(db, request, usual);
+  return { inScope, guests, reviewers: [...usual, ...guests], viewers: [...inScope, ...guests] };
+}
+
+function guestsOf(db, { orgId, status, guestReviewerIds }, usualReviewers) {
+  if (status === 'pending') return usualReviewers.length > 0 ? [] : activeSupervisorIds(db, orgId);
+  if (!guestReviewerIds) return [];
+  return activeSupervisorIds(db, orgId).filter((id) => JSON.parse(guestReviewerIds).includes(id));
+}
+
+export function requireRequest(db, actor, id) {
+  const request = orNotFound(findRequest(db, id));
+  if (!audienceOf(db, request).viewers.includes(actor.id)) throw notFound();
+  return request;
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { countDays } from '@punchline/rules/leave/balance';
+import { datesIn } from '@punchline/rules/time';
+import { ruleBroken } from '../http/errors.js';
+import { announce } from './announce.js';
+import { balancesCharged, ledgerFor } from './ledger.js';
+import { readRequest } from './lists.js';
+import { bookedBetween, findRequest, findRequestByClientId, insertRequest } from './queries.js';
+
+/** The first booked date with no room left for the request. Two half days fit in one date. */
+function findClash(db, { userId, start, end, halfDay }) {
+  const booked = bookedBetween(db, [userId], start, end);
+  return halfDay && countDays(booked) < 1 ? undefined : booked[0];
+}
+
+function balanceRefusal(ledger, request, charges) {
+  const year = ledger.overdrawnYear(request, charges);
+  if (!year) return null;
+  const count = countDays(charges, year);
+  const { remaining } = ledger.balanceOf(request.userId, year);
+  return ruleBroken('leave:errors.balance_exceeded', {
+    params: count > 0 ? { year, count, remaining } : { year, context: 'carried' },
+  });
+}
+
+function refusalOf(db, ledger, request, charges) {
+  if (charges.length === 0) return ruleBroken('leave:errors.no_working_day');
+  const clash = findClash(db, request);
+  if (!clash) return balanceRefusal(ledger, request, charges);
+  return ruleBroken('leave:errors.overlap', {
+    params: { date: clash.date, context: clash.status },
+  });
+}
+
+function assess(context, actor, fields) {
+  const ledger = ledgerFor(context, actor);
+  const request = { ...fields, userId: actor.id, orgId: actor.orgId };
+  const charges = ledger.chargesOf(request, datesIn(request.start, request.end));
+  return { ledger, request, charges, refusal: refusalOf(context.db, ledger, request, charges) };
+}
+
+/** What a request would cost, and why it would be refused, if it would. */
+export function previewRequest(context, actor, fields, t) {
+  const { ledger, request, charges, refusal } = assess(context, actor, fields);
+  return {
+    days: countDays(charges),
+    balances: balancesCharged(ledger, request, charges),
+    refusal: refusal && refusal.toBody(t).error,
+  };
+}
+
+export const requestLeave = (context, actor, fields) =>
+  context.transaction(() => {
+    const { db, clock } = context;
+    const repeated = findRequestByClientId(db, actor.id, fields.clientId);
+    if (repeated) return { record: readRequest(context, actor, repeated.id), isNew: false };
+
+    const { request, refusal } = assess(context, actor, fields);
+    if (refusal) throw refusal;
+    const id = randomUUID();
+    insertRequest(db, { ...request, id, createdAt: clock() }, datesIn(request.start, request.end));
+    announce(context, actor, findRequest(db, id), {
+      event: 'leave.requested',
+      notice: 'requested',
+    });
+    return { record: readRequest(context, actor, id), isNew: true };
+  });
