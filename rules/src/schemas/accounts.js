@@ -1,15 +1,36 @@
 import { z } from 'zod';
-import { email, name, requiredText } from './fields.js';
+import { LANGUAGES } from '../languages.js';
+import { clientId, email, name, requiredText, saying } from './fields.js';
 import { newOrganisationSchema } from './organisation.js';
 
-const accountEmail = email.transform((value) => value.toLowerCase());
-const newPassword = z.string().min(8).max(128);
-const inviteCode = requiredText(32).transform((code) =>
-  code.replace(/[\s\p{Pd}]/gu, '').toUpperCase(),
-);
+export const CODE_MINUTES = 15;
 
-const newAccount = { name, email: accountEmail, password: newPassword };
+const withoutGaps = (code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+
+export const accountEmail = email.transform((value) => value.toLowerCase());
+const password = z.string().min(1).max(128);
+const newPassword = z.string().min(8).max(128);
+const inviteCode = requiredText(32).transform((code) => withoutGaps(code).toUpperCase());
+const mailedCode = requiredText(32)
+  .transform(withoutGaps)
+  .refine((code) => /^\d{6}$/.test(code), saying('accounts:validation.code'));
+
+const newAccount = {
+  name,
+  email: accountEmail,
+  password: newPassword,
+  clientId: clientId.optional(),
+};
 
 export const signUpSchema = z.object({ ...newAccount, organisation: newOrganisationSchema });
 export const joinSchema = z.object({ code: inviteCode, ...newAccount });
-export const signInSchema = z.object({ email: accountEmail, password: z.string().min(1).max(128) });
+export const signInSchema = z.object({ email: accountEmail, password });
+
+export const forgotSchema = z.object({ email: accountEmail });
+export const resetSchema = forgotSchema.extend({ code: mailedCode, password: newPassword });
+export const verifySchema = z.object({ code: mailedCode });
+
+export const profileSchema = z.object({ name, language: z.enum(LANGUAGES) }).partial();
+export const passwordChangeSchema = z.object({ password, newPassword });
+export const emailChangeSchema = z.object({ password, email: accountEmail });
+export const deleteAccountSchema = z.object({ password });

@@ -1,40 +1,49 @@
-import { joinSchema, signInSchema, signUpSchema } from '@punchline/rules/schemas/accounts';
-import { created } from '../http/replies.js';
-import { isSignUpOpen, join, readProfile, signIn, signUp } from './service.js';
-import { endSession } from './sessions.js';
+import {
+  forgotSchema,
+  joinSchema,
+  resetSchema,
+  signInSchema,
+  signUpSchema,
+} from '@punchline/rules/schemas/accounts';
+import { createdOnce } from '../http/replies.js';
+import { requestCode } from './codes.js';
+import { profileRoutes } from './profileRoutes.js';
+import { join, readOptions, resetPassword, signIn, signUp } from './service.js';
+import { endSession, endSessions } from './sessions.js';
+import { addressOf } from './throttle.js';
+
+const wayIn = (path, schema, enter) => ({
+  method: 'POST',
+  path,
+  public: true,
+  body: schema,
+  handle: ({ context, body, request, language }) =>
+    enter(context, body, { address: addressOf(request), language }),
+});
 
 export const accountRoutes = [
   {
     method: 'GET',
     path: '/auth/options',
     public: true,
-    handle: ({ context }) => ({ signUpOpen: isSignUpOpen(context) }),
+    handle: ({ context }) => readOptions(context),
   },
-  {
-    method: 'POST',
-    path: '/auth/signup',
-    public: true,
-    body: signUpSchema,
-    handle: ({ context, body, language }) => signUp(context, body, language).then(created),
-  },
-  {
-    method: 'POST',
-    path: '/auth/join',
-    public: true,
-    body: joinSchema,
-    handle: ({ context, body, language }) => join(context, body, language).then(created),
-  },
-  {
-    method: 'POST',
-    path: '/auth/login',
-    public: true,
-    body: signInSchema,
-    handle: ({ context, body }) => signIn(context, body),
-  },
+  wayIn('/auth/signup', signUpSchema, (...call) => signUp(...call).then(createdOnce)),
+  wayIn('/auth/join', joinSchema, (...call) => join(...call).then(createdOnce)),
+  wayIn('/auth/login', signInSchema, signIn),
+  wayIn('/auth/forgot', forgotSchema, (context, body, caller) =>
+    requestCode(context, 'reset', { ...body, ...caller }),
+  ),
+  wayIn('/auth/reset', resetSchema, resetPassword),
   {
     method: 'POST',
     path: '/auth/logout',
     handle: ({ context, actor }) => endSession(context, actor),
   },
-  { method: 'GET', path: '/me', handle: ({ context, actor }) => readProfile(context, actor.id) },
+  {
+    method: 'POST',
+    path: '/auth/logout-others',
+    handle: ({ context, actor }) => endSessions(context, actor.id, actor.tokenHash),
+  },
+  ...profileRoutes,
 ];

@@ -1,9 +1,9 @@
 import { pageQuery } from '@punchline/rules/schemas/fields';
-import { ADMINS, teamSchema } from '@punchline/rules/schemas/people';
+import { ADMINS, teamChangeSchema, teamSchema } from '@punchline/rules/schemas/people';
 import { pageOfAll } from '../http/paging.js';
-import { created } from '../http/replies.js';
+import { createdOnce } from '../http/replies.js';
 import { teamsOf } from './queries.js';
-import { createTeam } from './service.js';
+import { createTeam, deleteTeam, readTeam, updateTeam } from './service.js';
 
 export const teamRoutes = [
   {
@@ -17,6 +17,24 @@ export const teamRoutes = [
     path: '/teams',
     roles: ADMINS,
     body: teamSchema,
-    handle: ({ context, actor, body }) => created(createTeam(context, actor, body)),
+    handle: ({ context, actor, body }) => createdOnce(createTeam(context, actor, body)),
+  },
+  {
+    method: 'GET',
+    path: '/teams/:id',
+    handle: ({ context, actor, params }) => readTeam(context, actor, params.id),
+  },
+  {
+    method: 'PATCH',
+    path: '/teams/:id',
+    roles: ADMINS,
+    body: teamChangeSchema,
+    handle: ({ context, actor, params, body }) => updateTeam(context, actor, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/teams/:id',
+    roles: ADMINS,
+    handle: ({ context, actor, params }) => deleteTeam(context, actor, params.id),
   },
 ];

@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { MANAGERS } from '@punchline/rules/schemas/people';
-import { ruleBroken } from '../http/errors.js';
+import { recordAudit } from '../audit/record.js';
+import { orNotFound, ruleBroken } from '../http/errors.js';
 import { publish } from '../notifications/publish.js';
-import { activeAdminIds, findUser } from '../users/queries.js';
-import { findTeam, insertTeam } from './queries.js';
+import { NONE } from '../users/audit.js';
+import { activeUserIds, findUser } from '../users/queries.js';
+import {
+  findTeam,
+  findTeamByClientId,
+  insertTeam,
+  markTeamDeleted,
+  saveSupervisor,
+  saveTeamName,
+} from './queries.js';
 
 /** For a `teamId` in a body, which may be absent but never another organisation's. */
 export function requireOwnTeam(db, actor, teamId) {
@@ -11,23 +20,64 @@ export function requireOwnTeam(db, actor, teamId) {
     throw ruleBroken('people:errors.unknown_team', { field: 'teamId' });
 }
 
+export const readTeam = ({ db }, actor, id) => orNotFound(findTeam(db, actor.orgId, id));
+
 function requireSupervisor(db, actor, userId) {
   const person = findUser(db, userId);
   if (person?.orgId !== actor.orgId || !person.active || !MANAGERS.includes(person.role)) {
     throw ruleBroken('people:errors.cannot_supervise', { field: 'supervisorId' });
   }
+  return person;
 }
 
-export const createTeam = (context, actor, { name, supervisorId = null }) =>
+export function appointSupervisor(context, actor, team, supervisorId) {
+  const supervisor = supervisorId && requireSupervisor(context.db, actor, supervisorId);
+  saveSupervisor(context.db, team.id, supervisorId);
+  if (supervisorId === team.supervisorId) return;
+  recordAudit(context, actor, {
+    area: 'role',
+    userId: supervisorId ?? team.supervisorId,
+    key: 'people:audit.supervisor',
+    params: { team: team.name, from: team.supervisorName ?? NONE, to: supervisor?.name ?? NONE },
+  });
+}
+
+const announceChange = (context, { id, orgId }) =>
+  publish(context, {
+    event: 'people.changed',
+    refId: id,
+    viewers: activeUserIds(context.db, orgId),
+  });
+
+export const updateTeam = (context, actor, id, { name, supervisorId }) =>
   context.transaction(() => {
-    const { db } = context;
-    if (supervisorId) requireSupervisor(db, actor, supervisorId);
+    const team = readTeam(context, actor, id);
+    if (name) saveTeamName(context.db, id, name);
+    if (supervisorId !== undefined) appointSupervisor(context, actor, team, supervisorId);
+    announceChange(context, team);
+    return readTeam(context, actor, id);
+  });
+
+export const createTeam = (context, actor, { name, supervisorId, clientId = null }) =>
+  context.transaction(() => {
+    const repeated = findTeamByClientId(context.db, actor.orgId, clientId);
+    if (repeated) return { record: repeated, isNew: false };
     const id = randomUUID();
-    insertTeam(db, { id, orgId: actor.orgId, name, supervisorId });
-    publish(context, {
-      event: 'people.changed',
-      refId: id,
-      viewers: activeAdminIds(db, actor.orgId),
+    insertTeam(context.db, { id, orgId: actor.orgId, name, clientId });
+    return { record: updateTeam(context, actor, id, { supervisorId }), isNew: true };
+  });
+
+export const deleteTeam = (context, actor, id) =>
+  context.transaction(() => {
+    const team = readTeam(context, actor, id);
+    const { memberCount } = team;
+    if (memberCount > 0)
+      throw ruleBroken('people:errors.team_in_use', { details: { memberCount } });
+    markTeamDeleted(context.db, id);
+    recordAudit(context, actor, {
+      area: 'role',
+      key: 'people:audit.teamDeleted',
+      params: { team: team.name },
     });
-    return findTeam(db, actor.orgId, id);
+    announceChange(context, team);
   });

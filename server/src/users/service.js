@@ -1,8 +1,31 @@
 import { randomUUID } from 'node:crypto';
+import { fold } from '@punchline/rules/text';
+import { endSessions } from '../accounts/sessions.js';
+import { loadCalendar } from '../calendar/calendar.js';
+import { ruleBroken } from '../http/errors.js';
 import { pageOfAll } from '../http/paging.js';
+import { deleteInvitesFrom } from '../invites/queries.js';
+import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { publish } from '../notifications/publish.js';
-import { peopleInScope, viewersOf } from '../scope.js';
-import { findUsers, insertUser } from './queries.js';
+import { peopleInScope, requireInScope, viewersOf } from '../scope.js';
+import { findTeam } from '../teams/queries.js';
+import { requireOwnTeam } from '../teams/service.js';
+import { auditUserChange } from './audit.js';
+import { endExemption, recordActive, startExemption } from './periods.js';
+import {
+  activeAdminIds,
+  countLeadsOf,
+  findByStaffNumber,
+  findUser,
+  findUsers,
+  insertUser,
+  saveUser,
+} from './queries.js';
+
+const isActiveAdmin = (user) => user.active && user.role === 'admin';
+
+export const isLastAdmin = (db, user) =>
+  isActiveAdmin(user) && activeAdminIds(db, user.orgId).length === 1;
 
 export function addUser(context, person) {
   const id = randomUUID();
@@ -11,5 +34,62 @@ export function addUser(context, person) {
   return id;
 }
 
-export const listUsers = ({ db }, actor, query) =>
-  pageOfAll(findUsers(db, peopleInScope(db, actor)), query);
+export function listUsers({ db }, actor, query) {
+  const wanted = fold(query.q);
+  const matches = ({ name, email, staffNumber, teamName }) =>
+    !wanted || fold([name, email, staffNumber, teamName].join(' ')).includes(wanted);
+  return pageOfAll(findUsers(db, peopleInScope(db, actor)).filter(matches), query);
+}
+
+const withLeadCount = (db, id) => ({ ...findUser(db, id), leadCount: countLeadsOf(db, id) });
+
+export function readUser({ db }, actor, id) {
+  requireInScope(db, actor, id);
+  return withLeadCount(db, id);
+}
+
+/** Stores changes that are already checked, with all that follows from them. */
+export function changeUser(context, actor, before, changes) {
+  const { db, clock } = context;
+  const { id, orgId } = before;
+  const user = { ...before, ...changes };
+  const today = loadCalendar(db, orgId, clock()).dateOf(id, clock());
+  const earlierViewers = viewersOf(db, id);
+
+  keepingLockedMonths(context, { orgId, userIds: [id], from: today }, () => {
+    saveUser(db, user);
+    if (user.active !== before.active) recordActive(context, user);
+    if (user.expectedToClockIn !== before.expectedToClockIn)
+      (user.expectedToClockIn ? endExemption : startExemption)(db, user, today);
+    if (!user.active) endSessions(context, id);
+    // They know those codes, and could use one to let themselves back in.
+    if (isActiveAdmin(before) && !isActiveAdmin(user)) deleteInvitesFrom(db, user);
+
+    auditUserChange(context, actor, before, findUser(db, id));
+    const viewers = [...earlierViewers, ...viewersOf(db, id)];
+    publish(context, { event: 'people.changed', refId: id, viewers });
+  });
+}
+
+function requireAllowed(db, before, user) {
+  if (isLastAdmin(db, before) && !isActiveAdmin(user))
+    throw ruleBroken('people:errors.last_admin', { field: user.active ? 'role' : 'active' });
+  if (user.active && !user.authId)
+    throw ruleBroken('people:errors.account_deleted', { field: 'active' });
+  const holder = findByStaffNumber(db, user.orgId, user.staffNumber);
+  if (holder && holder.id !== user.id)
+    throw ruleBroken('people:errors.staff_number_taken', { field: 'staffNumber', params: holder });
+}
+
+export const updateUser = (context, actor, id, { scheduleId, effectiveFrom, ...changes }) =>
+  context.transaction(() => {
+    const { db } = context;
+    requireInScope(db, actor, id);
+    requireOwnTeam(db, actor, changes.teamId);
+    const before = findUser(db, id);
+    requireAllowed(db, before, { ...before, ...changes });
+    // Their team may have been deleted while they were deactivated.
+    const teamIsGone = changes.active && !findTeam(db, actor.orgId, before.teamId);
+    changeUser(context, actor, before, { ...(teamIsGone && { teamId: null }), ...changes });
+    return withLeadCount(db, id);
+  });
