@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, HOUR } from '@punchline/rules/time';
+import { clearExpiredAccountData } from './accounts/cleanUp.js';
 import { sql } from './db/sql.js';
 
 const NOTIFICATION_LIFETIME = 90 * DAY;
 
 export function clearOldRecords(context) {
+  clearExpiredAccountData(context);
   sql(
     context.db,
     'DELETE FROM notifications WHERE userId IN (SELECT id FROM users) AND at < ?',

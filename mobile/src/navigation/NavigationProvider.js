@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { getInitialURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { useTheme } from '../constants/theme.js';
 import { entryRoutes } from '../screens/accounts/routes.js';
@@ -7,6 +8,15 @@ import { routesFor, stackRoutes } from './routes.js';
 import { tabs } from './tabs.js';
 
 const KEEP_TITLE = { enabled: false };
+
+let launchLinkTaken = false;
+
+// Navigation starts afresh at each sign-in and sign-out, and must not follow the same link again.
+function takeLaunchLink() {
+  if (launchLinkTaken) return null;
+  launchLinkTaken = true;
+  return getInitialURL();
+}
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
@@ -20,7 +30,7 @@ function linkingFor(user) {
         },
       }
     : { initialRouteName: 'SignIn', screens: pathsOf(entryRoutes) };
-  return { prefixes: ['punchline://'], config };
+  return { prefixes: ['punchline://'], config, getInitialURL: takeLaunchLink };
 }
 
 export default function NavigationProvider({ children }) {
