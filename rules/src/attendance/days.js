@@ -1,22 +1,107 @@
+import { SECOND } from '../time.js';
+import { clockedTime, createOvertimeCounter, unpaidBreak } from './hours.js';
 import { pairEvents } from './sessions.js';
 
-function statusOf(day, firstIn, now) {
-  if (firstIn) return day.isWorkday && firstIn.at > day.lateAfter ? 'late' : 'present';
-  return day.isExpected && now > day.lateAfter ? 'absent' : null;
+const NO_LEAVE = Object.freeze({ annual: 0, sick: 0, unpaid: 0 });
+
+function leaveByDate(rows) {
+  const byDate = new Map();
+  for (const { date, type, portion } of rows) {
+    const taken = byDate.get(date) ?? NO_LEAVE;
+    byDate.set(date, { ...taken, [type]: taken[type] + portion });
+  }
+  return byDate;
 }
 
-/** Turns a person's calendar days and events, both oldest first, into their attendance. */
-export const buildDays = ({ calendarDays, events, now }) =>
-  pairEvents(calendarDays, events).map(({ sessions, flagged }, index) => {
+// Clocks show whole seconds, so all of 09:10:00 is within a grace that ends at 09:10.
+const isPastGrace = (day, instant) => instant >= day.lateAfter + SECOND;
+
+// A tap that arrives after its month was locked waits for review without altering the month.
+const needsAttention = ({ cause }) => cause !== 'month_locked';
+
+function statusOf(day, leave, late, present, absent) {
+  if (leave) return 'leave';
+  if (present) return late ? 'late' : 'present';
+  if (absent) return 'absent';
+  return day.holiday === null ? null : 'holiday';
+}
+
+/**
+ * Turns a person's calendar days and events, both oldest first, and their approved `leave` into
+ * their attendance. Every figure in the product comes from here. `present`, `late`, `absent`,
+ * `leave` and `holiday` are parts of a day: 0, 0.5 or 1.
+ */
+export function buildDays({ calendarDays, events, leave: approved = [], now }) {
+  const leaveOn = leaveByDate(approved);
+  const countOvertime = createOvertimeCounter();
+
+  return pairEvents(calendarDays, events).map(({ sessions, flagged }, index) => {
     const day = calendarDays[index];
-    const isOpen = sessions.at(-1)?.out === null;
+    const firstIn = sessions.length > 0 ? sessions[0].in : null;
+    const isOpen = firstIn !== null && sessions[sessions.length - 1].out === null;
+    const missingClockOut = isOpen && now >= day.endsAt;
+
+    const leaveByType = (day.isWorkday && !day.hasLeft && leaveOn.get(day.date)) || NO_LEAVE;
+    const leave = leaveByType.annual + leaveByType.sick + leaveByType.unpaid;
+    const present = firstIn ? 1 - leave : 0;
+    const late = firstIn && day.isWorkday && !leave && isPastGrace(day, firstIn.at) ? 1 : 0;
+    const absent = !firstIn && day.isExpected && isPastGrace(day, now) ? 1 - leave : 0;
+
+    const clockedMs = clockedTime(sessions);
+    const breakMs = unpaidBreak(day, sessions, clockedMs);
+    const workedMs = clockedMs - breakMs;
+
     return {
       date: day.date,
-      status: statusOf(day, sessions[0]?.in, now),
+      status: statusOf(day, leave, late, present, absent),
+      employed: day.employed,
+      present,
+      late,
+      lateMs: late ? firstIn.at - day.workStartsAt : 0,
+      absent,
+      leave,
+      leaveByType,
+      holiday: day.holiday !== null && day.isScheduled && day.employed && !firstIn ? 1 : 0,
+      holidayName: day.holiday,
+      workedMs,
+      breakMs,
+      overtimeMs: countOvertime(day, workedMs),
+      clockedIn: isOpen && !missingClockOut,
+      missingClockOut,
+      unresolved: missingClockOut || flagged.some(needsAttention),
       sessions,
       flagged,
-      workedMs: sessions.reduce((sum, pair) => sum + (pair.out ? pair.out.at - pair.in.at : 0), 0),
-      clockedIn: isOpen && now < day.endsAt,
-      missingClockOut: isOpen && now >= day.endsAt,
     };
   });
+}
+
+/** Exact sums of days from `buildDays`. Round them once, when they are shown. */
+export function totalDays(days) {
+  const total = {
+    present: 0,
+    late: 0,
+    lateMs: 0,
+    absent: 0,
+    leave: 0,
+    leaveByType: { ...NO_LEAVE },
+    holiday: 0,
+    workedMs: 0,
+    breakMs: 0,
+    overtimeMs: 0,
+    unresolved: 0,
+  };
+  for (const day of days) {
+    total.present += day.present;
+    total.late += day.late;
+    total.lateMs += day.lateMs;
+    total.absent += day.absent;
+    total.leave += day.leave;
+    total.holiday += day.holiday;
+    total.workedMs += day.workedMs;
+    total.breakMs += day.breakMs;
+    total.overtimeMs += day.overtimeMs;
+    if (day.unresolved) total.unresolved += 1;
+    if (day.leave) for (const type in NO_LEAVE) total.leaveByType[type] += day.leaveByType[type];
+  }
+  return total;
+}

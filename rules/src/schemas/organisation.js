@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { name, requiredText, timeOfDay, typedNumber } from './fields.js';
+import { date, name, optional, requiredText, timeOfDay, typedNumber } from './fields.js';
 
 export const DEFAULT_GRACE_MINUTES = 10;
 export const DEFAULT_LEAVE_DAYS = 20;
@@ -11,6 +11,9 @@ const letterCode = (length) =>
     .toUpperCase()
     .regex(/^[A-Z]+$/)
     .length(length);
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekday = z.int().min(1).max(7);
 
 const organisationFields = {
   name,
@@ -29,3 +32,24 @@ export const newOrganisationSchema = z.object({
   currency: organisationFields.currency.default('USD'),
   country: organisationFields.country.default('US'),
 });
+
+/** The settings that shape days. A change to one holds from a date, and earlier days keep theirs. */
+export const TIME_RULES = [
+  'timeZone',
+  'workStart',
+  'lateGraceMin',
+  'dailyOvertimeHours',
+  'weeklyOvertimeHours',
+  'weekStartsOn',
+];
+
+export const organisationChangeSchema = z
+  .object({
+    ...organisationFields,
+    supervisorsApproveCorrections: z.boolean(),
+    dailyOvertimeHours: optional(typedNumber(z.number().min(1).max(24))),
+    weeklyOvertimeHours: optional(typedNumber(z.number().min(1).max(168))),
+    weekStartsOn: weekday,
+    effectiveFrom: optional(date),
+  })
+  .partial();

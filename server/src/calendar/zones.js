@@ -1,16 +1,11 @@
 import { DAY, MINUTE } from '@punchline/rules/time';
+import { instantOf } from '@punchline/rules/zone';
 import { IANAZone } from 'luxon';
-import { ruleBroken } from '../http/errors.js';
 
 const YEARS_BEHIND = 8;
 const YEARS_AHEAD = 3;
 const WEEK = 7 * DAY;
 const knownOffsets = new Map();
-
-export function requireTimeZone(timeZone, field) {
-  if (!IANAZone.isValidZone(timeZone))
-    throw ruleBroken('common:errors.unknown_time_zone', { field });
-}
 
 function findChange(zone, before, after) {
   if (after - before <= MINUTE) return after;
@@ -39,4 +34,20 @@ export function offsetsAround(timeZone, instant) {
     knownOffsets.set(key, listOffsets(IANAZone.create(timeZone), from, to));
   }
   return knownOffsets.get(key);
+}
+
+/** The same for a timeline of zones. Each takes over when the day before its date has ended. */
+export function offsetsThrough([first, ...later], instant) {
+  let offsets = offsetsAround(first.value, instant);
+  for (const { fromDate, value } of later) {
+    const movedAt = instantOf(offsets, fromDate, '00:00');
+    const next = offsetsAround(value, instant);
+    const { minutes } = next.findLast(({ from }) => from <= movedAt) ?? next[0];
+    offsets = [
+      ...offsets.filter(({ from }) => from < movedAt),
+      { from: movedAt, minutes },
+      ...next.filter(({ from }) => from > movedAt),
+    ];
+  }
+  return offsets;
 }

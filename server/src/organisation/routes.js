@@ -1,5 +1,8 @@
+import { organisationChangeSchema } from '@punchline/rules/schemas/organisation';
+import { ADMINS } from '@punchline/rules/schemas/people';
+import { previewable } from '../calendar/preview.js';
 import { listRegions } from './regions.js';
-import { readOrganisation } from './service.js';
+import { readOrganisation, updateOrganisation } from './service.js';
 
 export const organisationRoutes = [
   {
@@ -12,5 +15,12 @@ export const organisationRoutes = [
     method: 'GET',
     path: '/organisation',
     handle: ({ context, actor }) => readOrganisation(context, actor.orgId),
+  },
+  {
+    method: 'PATCH',
+    path: '/organisation',
+    roles: ADMINS,
+    body: organisationChangeSchema,
+    ...previewable(({ context, actor, body }) => updateOrganisation(context, actor, body)),
   },
 ];

@@ -1,8 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { TIME_RULES } from '@punchline/rules/schemas/organisation';
 import { toIso } from '@punchline/rules/time';
-import { offsetsAround, requireTimeZone } from '../calendar/zones.js';
+import { loadCalendar } from '../calendar/calendar.js';
+import { announceOrganisationChange, effectiveDate } from '../calendar/changes.js';
+import { valuesFrom } from '../calendar/timelines.js';
+import { keepEarlierAllowances } from '../leave/allowances.js';
+import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { addDefaultStatuses } from '../statuses/service.js';
-import { findOrganisation, insertOrganisation } from './queries.js';
+import { auditSetting } from './audit.js';
+import {
+  findOrganisation,
+  insertOrganisation,
+  storeOrganisation,
+  storeTimeRule,
+  timeRuleHistory,
+} from './queries.js';
+import { requireTimeZone } from './regions.js';
 
 export function createOrganisation(context, fields, language) {
   requireTimeZone(fields.timeZone, 'organisation.timeZone');
@@ -17,6 +30,39 @@ export function readOrganisation({ db, clock }, orgId) {
   return {
     ...organisation,
     createdAt: toIso(organisation.createdAt),
-    utcOffsets: offsetsAround(organisation.timeZone, clock()),
+    utcOffsets: loadCalendar(db, orgId, clock()).offsets,
   };
+}
+
+/** Each setting that would differ. A time rule is compared on every day from `fromDate` on. */
+function listChanges(db, organisation, fields, fromDate) {
+  const history = timeRuleHistory(db, organisation.id);
+  return Object.entries(fields).flatMap(([name, value]) => {
+    const held = valuesFrom(history.get(name), fromDate, organisation[name]);
+    const earlier = held.find((other) => other !== value);
+    if (earlier === undefined) return [];
+    return { name, earlier, value, fromDate: TIME_RULES.includes(name) ? fromDate : null };
+  });
+}
+
+export function updateOrganisation(context, actor, { effectiveFrom, ...fields }) {
+  const { db } = context;
+  const { orgId } = actor;
+  const from = effectiveDate(context, orgId, effectiveFrom);
+  const organisation = findOrganisation(db, orgId);
+  const changes = listChanges(db, organisation, fields, from);
+
+  function store() {
+    for (const change of changes) {
+      if (change.name === 'timeZone') requireTimeZone(change.value, 'timeZone');
+      if (change.name === 'annualLeaveDays') keepEarlierAllowances(context, orgId);
+      if (change.fromDate) storeTimeRule(db, { ...change, orgId });
+      auditSetting(context, actor, change);
+    }
+    storeOrganisation(db, { ...organisation, ...fields });
+    announceOrganisationChange(context, orgId);
+  }
+
+  if (changes.length) keepingLockedMonths(context, { orgId, from }, store);
+  return readOrganisation(context, orgId);
 }

@@ -1,0 +1,19 @@
+// Call these in the transaction that changes the person, before their row is written.
+import { loadCalendar } from './calendar.js';
+import { storeExpectationChange, storeTeamChange } from './queries.js';
+
+/** The person follows their new team's schedule from today. Earlier days keep the old team's. */
+export function recordTeamChange({ db, clock }, person, teamId) {
+  if (teamId === person.teamId) return;
+  const fromDate = loadCalendar(db, person.orgId, clock()).today();
+  storeTeamChange(db, { userId: person.id, earlierTeamId: person.teamId, teamId, fromDate });
+}
+
+/**
+ * Excusing someone from clocking in removes their absences, and expecting them again counts from
+ * now. A month that is locked at the time keeps its absences until it is reopened.
+ */
+export function recordExpectationChange({ db, clock }, person, expectedToClockIn) {
+  if (expectedToClockIn === Boolean(person.expectedToClockIn)) return;
+  storeExpectationChange(db, person.id, clock());
+}
