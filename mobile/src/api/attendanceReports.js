@@ -1,9 +1,35 @@
 import { MINUTE } from '@punchline/rules/time';
+import { useIsFocused } from '@react-navigation/native';
 import { useResource } from './reads.js';
+import { useDownload } from './useDownload.js';
 
-// People become absent as time passes, which no frame announces.
-export const useTeamToday = () =>
-  useResource('/reports/attendance', {
-    live: ['attendance.changed', 'people.changed'],
+export const FIGURE_EVENTS = [
+  'attendance.changed',
+  'leave.reviewed',
+  'people.changed',
+  'organisation.changed',
+];
+
+/**
+ * People become absent as time passes, which no frame announces. A screen out of sight stops
+ * asking, or each clock-in of the morning would run every report that was left open.
+ */
+export function useFigures(path, options) {
+  const subscribed = useIsFocused();
+  return useResource(path, {
+    live: FIGURE_EVENTS,
     refetchInterval: MINUTE,
+    subscribed,
+    ...options,
   });
+}
+
+/** Without `userId` it is the signed-in person's month, which is saved for use offline. */
+export const useMonthAttendance = ({ month, userId }) =>
+  useFigures('/attendance', { params: { month, userId }, keep: !userId });
+
+export const useTeamToday = () => useFigures('/reports/attendance/today', { keep: true });
+
+export const useAttendanceReport = (params) => useFigures('/reports/attendance', { params });
+
+export const useAttendanceDownload = () => useDownload('/reports/attendance');

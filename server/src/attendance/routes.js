@@ -1,14 +1,35 @@
-import { date } from '@punchline/rules/schemas/fields';
+import { attendanceReportQuery, calendarQuery } from '@punchline/rules/schemas/attendance';
 import { MANAGERS } from '@punchline/rules/schemas/people';
-import { z } from 'zod';
-import dayReport from './dayReport.js';
+import { download } from '../http/replies.js';
+import csvReport from './csvReport.js';
+import { readMonth, toReportQuery } from './service.js';
+import teamReport from './teamReport.js';
+import todayReport from './todayReport.js';
 
 export const attendanceRoutes = [
   {
     method: 'GET',
+    path: '/attendance',
+    query: calendarQuery,
+    handle: ({ context, actor, query }) => readMonth(context, actor, query),
+  },
+  {
+    method: 'GET',
     path: '/reports/attendance',
     roles: MANAGERS,
-    query: z.object({ date: date.optional() }),
-    handle: ({ context, actor, query }) => context.runReport(dayReport, { ...query, actor }),
+    query: attendanceReportQuery,
+    async handle({ context, actor, query, language }) {
+      const wanted = toReportQuery(context, actor, query);
+      if (query.format !== 'csv') return context.runReport(teamReport, wanted);
+      const file = await context.runReport(csvReport, { ...wanted, language });
+      return download(`attendance-${wanted.month ?? wanted.date}.csv`, file);
+    },
+  },
+  {
+    method: 'GET',
+    path: '/reports/attendance/today',
+    roles: MANAGERS,
+    handle: ({ context, actor }) =>
+      context.runReport(todayReport, toReportQuery(context, actor, {})),
   },
 ];

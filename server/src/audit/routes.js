@@ -1,1 +1,13 @@
-export const auditRoutes = [];
+import { auditQuery } from '@punchline/rules/schemas/audit';
+import { ADMINS } from '@punchline/rules/schemas/people';
+import { listEntries } from './service.js';
+
+export const auditRoutes = [
+  {
+    method: 'GET',
+    path: '/audit-log',
+    roles: ADMINS,
+    query: auditQuery,
+    handle: ({ context, actor, query, t }) => listEntries(context, actor, query, t),
+  },
+];

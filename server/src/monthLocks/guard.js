@@ -1,5 +1,8 @@
+import { totalDays } from '@punchline/rules/attendance/days';
 import { addDays, monthRange } from '@punchline/rules/time';
-import { attendanceOf } from '../calendar/attendance.js';
+import { spanOf } from '../attendance/figures.js';
+import { isOnRecord } from '../attendance/team.js';
+import { attendanceOfMany } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { conflict } from '../http/errors.js';
 import { everyoneIn, lockedMonths } from './queries.js';
@@ -18,15 +21,13 @@ function isWithinReach(month, { from, to }) {
   );
 }
 
-const figuresOf = (day) => [
-  [day.status, day.present, day.late, day.lateMs, day.absent, day.leaveByType],
-  [day.workedMs, day.overtimeMs, day.missingClockOut, day.unresolved],
-];
+/** Everything that an export says about a day. */
+const exported = (day) => [isOnRecord(day), day.status, spanOf(day), totalDays([day])];
 
 function monthFigures(db, { orgId, userIds, month, now }) {
-  const calendar = loadCalendar(db, orgId, now);
-  const daysOf = (userId) => attendanceOf(db, calendar, { userId, ...monthRange(month), now });
-  return JSON.stringify(userIds.map((userId) => daysOf(userId).map(figuresOf)));
+  const summarise = (days) => JSON.stringify(days.map(exported));
+  const query = { userIds, ...monthRange(month), now, summarise };
+  return [...attendanceOfMany(db, loadCalendar(db, orgId, now), query).values()].join();
 }
 
 /**

@@ -1,28 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTeamToday } from '../../api/attendanceReports.js';
-import { DAY_STATUS_TONES } from '../../constants/colors.js';
+import FigureTiles, { LIVE_FIGURES } from '../attendance/FigureTiles.js';
 import QueryState from '../ui/QueryState.js';
-import Row from '../ui/Row.js';
 import Section from '../ui/Section.js';
-import StatTile from '../ui/StatTile.js';
 
 export default function TeamTodayCard() {
+  const navigation = useNavigation();
   const { t } = useTranslation('reports');
   const today = useTeamToday();
+  const openReport = (view) => navigation.navigate('Reports', { section: 'attendance', ...view });
   return (
-    <Section title={t('teamToday')}>
+    <Section title={t('teamToday')} action={{ label: t('seeTeam'), onPress: () => openReport() }}>
       <QueryState query={today} rows={1}>
-        {({ rows }) => (
-          <Row align="stretch">
-            {['present', 'late', 'absent'].map((status) => (
-              <StatTile
-                key={status}
-                tone={DAY_STATUS_TONES[status]}
-                label={t(`common:dayStatus.${status}`)}
-                value={rows.filter((row) => row[status] > 0).length}
-              />
-            ))}
-          </Row>
+        {({ headcount }) => (
+          <FigureTiles
+            figures={headcount}
+            names={LIVE_FIGURES}
+            onChoose={(only) => openReport({ only })}
+          />
         )}
       </QueryState>
     </Section>

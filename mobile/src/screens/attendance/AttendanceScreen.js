@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import MonthCalendar from '../../components/attendance/MonthCalendar.js';
 import ClockCard from '../../components/clock/ClockCard.js';
 import Screen from '../../components/ui/Screen.js';
 
@@ -7,6 +8,7 @@ export default function AttendanceScreen() {
   return (
     <Screen title={t('tabs.Attendance')}>
       <ClockCard />
+      <MonthCalendar />
     </Screen>
   );
 }

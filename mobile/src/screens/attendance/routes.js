@@ -1,1 +1,5 @@
-export const attendanceRoutes = [];
+import PersonAttendanceScreen from './PersonAttendanceScreen.js';
+
+export const attendanceRoutes = [
+  { name: 'PersonAttendance', path: 'attendance/:userId', component: PersonAttendanceScreen },
+];

@@ -1,1 +1,12 @@
-export const auditRoutes = [];
+import { ADMINS } from '@punchline/rules/schemas/people';
+import AuditLogScreen from './AuditLogScreen.js';
+
+export const auditRoutes = [
+  {
+    name: 'AuditLog',
+    path: 'audit-log',
+    component: AuditLogScreen,
+    roles: ADMINS,
+    menu: { section: 'organisation', icon: 'document-text-outline', label: 'audit:title' },
+  },
+];

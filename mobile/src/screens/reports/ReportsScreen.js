@@ -1,36 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { useTeamToday } from '../../api/attendanceReports.js';
-import DayStatusChip from '../../components/attendance/DayStatusChip.js';
-import TeamTodayCard from '../../components/reports/TeamTodayCard.js';
-import Avatar from '../../components/ui/Avatar.js';
-import Card from '../../components/ui/Card.js';
-import ListRow from '../../components/ui/ListRow.js';
-import PagedList from '../../components/ui/PagedList.js';
+import LeadReport from '../../components/leadReports/LeadReport.js';
+import AttendanceReport from '../../components/reports/AttendanceReport.js';
 import Screen from '../../components/ui/Screen.js';
-import { useFormat } from '../../hooks/useFormat.js';
+import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 
-export default function ReportsScreen() {
-  const { t } = useTranslation('reports');
-  const format = useFormat();
-  const today = useTeamToday();
+export default function ReportsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const showsLeads = route.params?.section === 'leads';
+  const sections = (
+    <SegmentedTabs
+      options={[
+        { value: 'attendance', label: t('tabs.Attendance') },
+        { value: 'leads', label: t('tabs.Leads') },
+      ]}
+      value={showsLeads ? 'leads' : 'attendance'}
+      onChange={(section) => navigation.setParams({ section })}
+    />
+  );
   return (
-    <Screen title={t('common:tabs.Reports')} scroll={false}>
-      <PagedList
-        query={today}
-        items={today.data?.rows}
-        keyOf={(row) => row.userId}
-        header={today.data && <TeamTodayCard />}
-        renderItem={(row) => (
-          <Card flush role="group" aria-label={row.name}>
-            <ListRow
-              leading={<Avatar name={row.name} />}
-              title={row.name}
-              detail={row.firstIn ? t('inAt', { time: format.time(row.firstIn) }) : t('notIn')}
-              trailing={<DayStatusChip status={row.status} />}
-            />
-          </Card>
-        )}
-      />
+    <Screen title={t('tabs.Reports')} toolbar={sections} scroll={showsLeads}>
+      {showsLeads ? <LeadReport /> : <AttendanceReport />}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+CREATE INDEX auditEntriesByArea ON auditEntries (orgId, area);
