@@ -8,8 +8,9 @@ CREATE TABLE timeRuleHistory (
   PRIMARY KEY (orgId, name, fromDate)
 ) STRICT, WITHOUT ROWID;
 
--- When someone who had been excused from clocking in was last expected to again.
+-- For someone who has ever been excused from clocking in: since when they were last expected to.
 CREATE TABLE expectationStarts (
   userId TEXT PRIMARY KEY REFERENCES users (id),
-  since INTEGER NOT NULL
+  since INTEGER NOT NULL,
+  excusedAt INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;

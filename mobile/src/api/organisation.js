@@ -1,4 +1,7 @@
+import { TIME_RULES } from '@punchline/rules/schemas/organisation';
+import { useFormState } from 'react-hook-form';
 import { useResource } from './reads.js';
+import { usePreviewedPatch } from './usePreviewedPatch.js';
 
 const toOptions = (places) =>
   places.map(({ code, name }) => ({ value: code, label: name, detail: code }));
@@ -10,3 +13,14 @@ const toRegionOptions = ({ timeZones, countries, currencies }) => ({
 });
 
 export const useRegionOptions = () => useResource('/regions', { select: toRegionOptions });
+
+/** Sends only the settings that were changed in `form`, so no other is backdated or overwritten. */
+export function useUpdateOrganisation({ form, onSuccess }) {
+  const { dirtyFields } = useFormState({ control: form.control });
+  const changesTimeRules = TIME_RULES.some((name) => dirtyFields[name]);
+  const toBody = ({ effectiveFrom, ...settings }) => ({
+    ...Object.fromEntries(Object.entries(settings).filter(([name]) => dirtyFields[name])),
+    ...(changesTimeRules && { effectiveFrom }),
+  });
+  return { ...usePreviewedPatch('/organisation', { toBody, form, onSuccess }), changesTimeRules };
+}

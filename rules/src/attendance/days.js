@@ -75,7 +75,7 @@ export function buildDays({ calendarDays, events, leave: approved = [], now }) {
   });
 }
 
-/** Exact sums of days from `buildDays`. Round them once, when they are shown. */
+/** Exact sums of days from `buildDays`, or of other totals. Round them once, when they are shown. */
 export function totalDays(days) {
   const total = {
     present: 0,
@@ -100,7 +100,7 @@ export function totalDays(days) {
     total.workedMs += day.workedMs;
     total.breakMs += day.breakMs;
     total.overtimeMs += day.overtimeMs;
-    if (day.unresolved) total.unresolved += 1;
+    total.unresolved += Number(day.unresolved);
     if (day.leave) for (const type in NO_LEAVE) total.leaveByType[type] += day.leaveByType[type];
   }
   return total;

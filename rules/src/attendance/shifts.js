@@ -1,6 +1,10 @@
+import { MINUTE, toIso } from '../time.js';
+
 export const MINUTES_IN_DAY = 24 * 60;
 
 const toMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const toTimeOfDay = (minutes) => toIso(minutes * MINUTE).slice(11, 16);
 
 export const isOvernight = ({ start, end }) => end !== null && end < start;
 

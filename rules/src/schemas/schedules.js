@@ -48,7 +48,7 @@ export const scheduleChangeSchema = z
 
 /** A person, a team or, with neither, the organisation. */
 export const scheduleHolderSchema = z
-  .object({ userId: id.optional(), teamId: id.optional() })
+  .object({ userId: id.nullish(), teamId: id.nullish() })
   .refine(({ userId, teamId }) => !(userId && teamId), { path: ['teamId'] });
 
 export const scheduleAssignmentSchema = scheduleHolderSchema.safeExtend({

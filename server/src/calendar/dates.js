@@ -1,6 +1,6 @@
-import { MINUTES_IN_DAY } from '@punchline/rules/attendance/shifts';
+import { MINUTES_IN_DAY, toTimeOfDay } from '@punchline/rules/attendance/shifts';
 import { TIME_RULES } from '@punchline/rules/schemas/organisation';
-import { DAY, MINUTE, addDays, toIso, weekdayOf } from '@punchline/rules/time';
+import { DAY, MINUTE, addDays, weekdayOf } from '@punchline/rules/time';
 import { instantOf } from '@punchline/rules/zone';
 import { valueOn } from './timelines.js';
 import { offsetsAround } from './zones.js';
@@ -16,11 +16,7 @@ function wallTimesOf(timeZone, date) {
   if (offset.from < utcMidnight - CLOCK_CHANGE_REACH)
     return (minutes) => utcMidnight + (minutes - offset.minutes) * MINUTE;
   return (minutes) =>
-    instantOf(
-      offsets,
-      addDays(date, Math.floor(minutes / MINUTES_IN_DAY)),
-      toIso(minutes * MINUTE).slice(11, 16),
-    );
+    instantOf(offsets, addDays(date, Math.floor(minutes / MINUTES_IN_DAY)), toTimeOfDay(minutes));
 }
 
 /** What a date is for the whole organisation: its time rules, weekday and wall times. */

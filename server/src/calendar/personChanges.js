@@ -1,6 +1,10 @@
 // Call these in the transaction that changes the person, before their row is written.
+import { HOUR } from '@punchline/rules/time';
 import { loadCalendar } from './calendar.js';
-import { storeExpectationChange, storeTeamChange } from './queries.js';
+import { pinExpectation, restartExpectation, storeExcusal, storeTeamChange } from './queries.js';
+
+// A switch that is put back this soon was a slip, and must not cost the record of absences.
+const SLIP = HOUR;
 
 /** The person follows their new team's schedule from today. Earlier days keep the old team's. */
 export function recordTeamChange({ db, clock }, person, teamId) {
@@ -15,5 +19,9 @@ export function recordTeamChange({ db, clock }, person, teamId) {
  */
 export function recordExpectationChange({ db, clock }, person, expectedToClockIn) {
   if (expectedToClockIn === Boolean(person.expectedToClockIn)) return;
-  storeExpectationChange(db, person.id, clock());
+  const now = clock();
+  pinExpectation(db, person.id);
+  if (expectedToClockIn)
+    restartExpectation(db, person.id, { since: now, ifExcusedBefore: now - SLIP });
+  else storeExcusal(db, person.id, now);
 }

@@ -60,12 +60,25 @@ export function storeTeamChange(db, change) {
   sql(db, 'INSERT INTO teamHistory VALUES (@userId, @fromDate, @teamId)').run(change);
 }
 
-export function storeExpectationChange(db, userId, at) {
+/** Each month that is locked now keeps what is expected of the person now. */
+export const pinExpectation = (db, userId) =>
   sql(
     db,
     `INSERT OR IGNORE INTO lockedExpectations
-     SELECT id, orgId, month, ${EXPECTED_SINCE} FROM users JOIN monthLocks USING (orgId)
-     WHERE id = ?`,
+     SELECT users.id, orgId, month, ${EXPECTED_SINCE} FROM users JOIN monthLocks USING (orgId)
+     WHERE users.id = ?`,
   ).run(userId);
-  sql(db, 'INSERT OR REPLACE INTO expectationStarts VALUES (?, ?)').run(userId, at);
-}
+
+export const storeExcusal = (db, userId, at) =>
+  sql(
+    db,
+    `INSERT OR REPLACE INTO expectationStarts
+     SELECT id, ${EXPECTED_SINCE}, ? FROM users WHERE id = ?`,
+  ).run(at, userId);
+
+export const restartExpectation = (db, userId, { since, ifExcusedBefore }) =>
+  sql(db, 'UPDATE expectationStarts SET since = ? WHERE userId = ? AND excusedAt < ?').run(
+    since,
+    userId,
+    ifExcusedBefore,
+  );

@@ -1,5 +1,6 @@
-import { DAY, addDays, datesIn } from '@punchline/rules/time';
+import { DAY, addDays, datesIn, monthOf } from '@punchline/rules/time';
 import { ruleBroken } from '../http/errors.js';
+import { isMonthLocked } from '../monthLocks/guard.js';
 import { findOrganisation } from '../organisation/queries.js';
 import { listHolidays } from './service.js';
 
@@ -35,6 +36,11 @@ export async function suggestHolidays({ db }, orgId, { year, region }, language)
     .sort((a, b) => a.date.localeCompare(b.date) || b.isPublic - a.isPublic);
   const holidays = offered
     .filter(({ date }, index) => date !== offered[index - 1]?.date)
-    .map((holiday) => ({ ...holiday, isAdded: added.has(holiday.date) }));
-  return { country, regions, holidays };
+    .map((holiday) => ({
+      ...holiday,
+      isAdded: added.has(holiday.date),
+      isLocked: isMonthLocked(db, orgId, monthOf(holiday.date)),
+    }));
+  const countryName = new Intl.DisplayNames(language, { type: 'region' }).of(country);
+  return { countryName, regions, holidays };
 }

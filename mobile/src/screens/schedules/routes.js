@@ -1,1 +1,26 @@
-export const scheduleRoutes = [];
+import { ADMINS } from '@punchline/rules/schemas/people';
+import EditScheduleScreen from './EditScheduleScreen.js';
+import HolidaysScreen from './HolidaysScreen.js';
+import NewScheduleScreen from './NewScheduleScreen.js';
+import PublicHolidaysScreen from './PublicHolidaysScreen.js';
+import ScheduleScreen from './ScheduleScreen.js';
+import SchedulesScreen from './SchedulesScreen.js';
+
+export const scheduleRoutes = [
+  {
+    name: 'Schedules',
+    path: 'schedules',
+    component: SchedulesScreen,
+    menu: { section: 'attendance', icon: 'time-outline', label: 'schedules:title' },
+  },
+  { name: 'NewSchedule', path: 'new-schedule', component: NewScheduleScreen },
+  { name: 'Schedule', path: 'schedules/:id', component: ScheduleScreen },
+  { name: 'EditSchedule', path: 'schedules/:id/edit', component: EditScheduleScreen },
+  {
+    name: 'Holidays',
+    path: 'holidays',
+    component: HolidaysScreen,
+    menu: { section: 'attendance', icon: 'sparkles-outline', label: 'schedules:holidays.title' },
+  },
+  { name: 'PublicHolidays', path: 'public-holidays/:year', component: PublicHolidaysScreen },
+].map((route) => ({ ...route, roles: ADMINS }));

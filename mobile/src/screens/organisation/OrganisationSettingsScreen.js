@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useRegionOptions } from '../../api/organisation.js';
+import { useSchedules } from '../../api/schedules.js';
+import SettingsForm from '../../components/organisation/SettingsForm.js';
+import DateField from '../../components/ui/DateField.js';
+import Field from '../../components/ui/Field.js';
+import Section from '../../components/ui/Section.js';
+import SelectField from '../../components/ui/SelectField.js';
+import SwitchField from '../../components/ui/SwitchField.js';
+import { useSession } from '../../store/SessionContext.js';
+
+export default function OrganisationSettingsScreen() {
+  const { t } = useTranslation('organisation');
+  const { organisation } = useSession();
+  const regions = useRegionOptions().data;
+  const hasSchedules = useSchedules().data?.length > 0;
+  const field = (name) => ({ name, label: t(`fields.${name}`) });
+  const choice = (name) => ({ ...field(name), as: SelectField, fallback: organisation[name] });
+  return (
+    <SettingsForm title={t('title')}>
+      <Section title={t('sections.business')}>
+        <Field {...field('name')} kind="name" />
+        <Field {...choice('country')} options={regions?.countries} />
+        <Field {...choice('currency')} options={regions?.currencies} hint={t('hints.currency')} />
+      </Section>
+      <Section title={t('sections.requests')}>
+        <Field {...field('annualLeaveDays')} kind="decimal" hint={t('hints.annualLeaveDays')} />
+        <Field
+          {...field('supervisorsApproveCorrections')}
+          as={SwitchField}
+          hint={t('hints.supervisorsApproveCorrections')}
+        />
+      </Section>
+      <Section title={t('sections.day')}>
+        <Field {...choice('timeZone')} options={regions?.timeZones} />
+        <Field
+          {...field('workStart')}
+          as={DateField}
+          mode="time"
+          hint={hasSchedules ? t('hints.workStart') : undefined}
+        />
+        <Field {...field('lateGraceMin')} kind="integer" hint={t('hints.lateGraceMin')} />
+      </Section>
+    </SettingsForm>
+  );
+}
