@@ -66,7 +66,8 @@ CREATE TABLE leadActivities (
   -- Null for what no signed-in person did.
   userId TEXT REFERENCES users (id),
   type TEXT NOT NULL,
-  textKey TEXT NOT NULL,
+  -- Null for a plain note, whose words are the `text` in its params.
+  textKey TEXT,
   params TEXT NOT NULL,
   at INTEGER NOT NULL
 ) STRICT;

@@ -5,6 +5,7 @@ import {
   date,
   email,
   id,
+  instant,
   name,
   optional,
   page,
@@ -14,6 +15,7 @@ import {
 } from './fields.js';
 
 export const LEAD_SOURCES = ['referral', 'web', 'call', 'walk_in', 'other'];
+export const CALL_OUTCOMES = ['answered', 'no_answer', 'left_message'];
 
 /** Merging deletes a lead too. */
 export const mayDeleteLead = (user, lead) => user.role === 'admin' || lead.ownerId === user.id;
@@ -64,9 +66,19 @@ export const newLeadSchema = leadChangesSchema.extend({
   notes: notes.default(''),
 });
 
-export const lostReasonSchema = z.object({ lostReason });
-
 export const noteSchema = z.object({ text: requiredText(10000), ...repeatable });
+
+export const callSchema = z.object({
+  outcome: z.enum(CALL_OUTCOMES),
+  text: notes.default(''),
+  ...repeatable,
+});
+
+export const afterCallSchema = callSchema.extend({
+  statusId: id,
+  lostReason,
+  dueAt: optional(instant),
+});
 
 export const mergeSchema = z.object({ duplicateId: id, ...repeatable });
 

@@ -61,7 +61,8 @@ export function possibleDuplicates({ db }, actor, { phone, email, exceptId, ...p
   const ownerIds = JSON.stringify(peopleInScope(db, actor));
   const seqs = sql(db, withContact(IN_REACH))
     .all({ ...keysOf({ name: '', phone, email }), orgId: actor.orgId, ownerIds })
-    .filter((row) => row.id !== exceptId && sharesContact(db, row, { phone, email }))
+    .filter((row) => !(exceptId && [row.id, row.clientId].includes(exceptId)))
+    .filter((row) => sharesContact(db, row, { phone, email }))
     .map((row) => row.seq);
   const { items, nextCursor } = pageOfAll(seqs, paging);
   return { items: presentLeads(db, items), nextCursor };

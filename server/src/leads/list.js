@@ -38,11 +38,6 @@ export function listLeads({ db }, actor, { limit, cursor, ...filters }) {
   return { items: leadsAt(db, items), nextCursor };
 }
 
-export function countLeads({ db }, actor, filters) {
-  const { from, where, values } = leadQuery(db, actor, filters);
-  return sql(db, `SELECT count(*) AS count FROM ${from} WHERE ${where}`).get(values);
-}
-
 /** The stored row of every lead in scope that matches, in the list's order. */
 export function filteredLeads(db, actor, filters, columns = 'leads.*') {
   const { from, where, order, values } = leadQuery(db, actor, filters);

@@ -1,6 +1,7 @@
 import { pageQuery } from '@punchline/rules/schemas/fields';
 import {
   bulkChangeSchema,
+  callSchema,
   contactQuery,
   leadChangesSchema,
   leadFiltersSchema,
@@ -13,8 +14,9 @@ import {
 import { createdOnce } from '../http/replies.js';
 import { requireLead } from './access.js';
 import { changeLeads } from './bulk.js';
+import leadCount from './countReport.js';
 import { possibleDuplicates } from './duplicates.js';
-import { countLeads, listLeads, ownLeads } from './list.js';
+import { listLeads, ownLeads } from './list.js';
 import { mergeLeads } from './merge.js';
 import { once } from './once.js';
 import { presentLead } from './present.js';
@@ -43,7 +45,7 @@ export const leadRoutes = [
     method: 'GET',
     path: '/leads/count',
     query: leadFiltersSchema,
-    handle: ({ context, actor, query }) => countLeads(context, actor, query),
+    handle: ({ context, actor, query }) => context.runReport(leadCount, { actor, filters: query }),
   },
   {
     method: 'GET',
@@ -104,6 +106,13 @@ export const leadRoutes = [
     method: 'POST',
     path: '/leads/:id/activities',
     body: noteSchema,
+    creates: true,
+    handle: ({ context, actor, params, body, t }) => addNote(context, actor, params.id, body, t),
+  }),
+  repeatable({
+    method: 'POST',
+    path: '/leads/:id/calls',
+    body: callSchema,
     creates: true,
     handle: ({ context, actor, params, body, t }) => addNote(context, actor, params.id, body, t),
   }),

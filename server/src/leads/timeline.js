@@ -16,13 +16,15 @@ function describeChange({ field, ...values }, t) {
 }
 
 function presentActivity({ id, leadId, userId, userName, type, textKey, params, at }, t) {
-  const { changes = [], clientId = null, ...values } = JSON.parse(params);
-  const lines = [
-    values.text ?? t(textKey, values),
+  const { changes = [], text: note, outcome = null, ...values } = JSON.parse(params);
+  const text = [
+    textKey && t(textKey, values),
+    note,
     ...changes.map((one) => describeChange(one, t)),
-  ];
-  const text = lines.join('\n');
-  return { id, leadId, userId, userName, type, text, changes, clientId, at: toIso(at) };
+  ]
+    .filter(Boolean)
+    .join('\n');
+  return { id, leadId, userId, userName, type, text, changes, outcome, at: toIso(at) };
 }
 
 export function listActivities({ db }, actor, leadId, { limit, cursor }, t) {
@@ -34,17 +36,18 @@ export function listActivities({ db }, actor, leadId, { limit, cursor }, t) {
   });
 }
 
-export const addNote = (context, actor, leadId, note, t) =>
+/** A note with an `outcome` is the record of a call. */
+export const addNote = (context, actor, leadId, { text, outcome }, t) =>
   context.transaction(() => {
     const lead = requireLead(context.db, actor, leadId);
     const seq = addActivity(context, {
       leadId: lead.id,
       userId: actor.id,
       type: 'note',
-      key: 'leads:timeline.note',
-      params: note,
+      key: outcome && `leads:timeline.calls.${outcome}`,
+      params: { text, outcome },
       // A manager's "please call her" is not contact.
-      isContact: actor.id === lead.ownerId,
+      isContact: Boolean(outcome) || actor.id === lead.ownerId,
     });
     announce(context, actor, [lead], [noticeTo(lead.ownerId, 'noted', [lead])]);
     return presentActivity(findActivity(context.db, seq), t);

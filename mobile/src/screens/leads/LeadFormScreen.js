@@ -1,36 +1,42 @@
-import { LEAD_SOURCES, newLeadSchema } from '@punchline/rules/schemas/leads';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
-import { useCreateLead } from '../../api/leads.js';
-import ChoiceChips from '../../components/ui/ChoiceChips.js';
-import Field from '../../components/ui/Field.js';
-import FormScreen from '../../components/ui/FormScreen.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useLead } from '../../api/leads.js';
+import { useStatuses } from '../../api/statuses.js';
+import LeadForm from '../../components/leads/LeadForm.js';
+import { useLeadDraft } from '../../components/leads/useLeadDraft.js';
+import QueryState from '../../components/ui/QueryState.js';
+import Screen from '../../components/ui/Screen.js';
+import { useOutbox } from '../../store/OutboxContext.js';
+import { useSession } from '../../store/SessionContext.js';
 
-const BLANK = {
-  name: '',
-  company: '',
-  phone: '',
-  email: '',
-  source: 'other',
-  value: '',
-  notes: '',
-};
-
-export default function LeadFormScreen() {
+/** Edits the lead `id`, corrects the new lead that was refused as `entryId`, or starts afresh. */
+export default function LeadFormScreen({ navigation, route }) {
+  const { id, entryId } = route.params ?? {};
   const { t } = useTranslation('leads');
-  const form = useSchemaForm(newLeadSchema, { ...BLANK, clientId: uuid() });
-  const create = useCreateLead({ form });
-  const sources = LEAD_SOURCES.map((value) => ({ value, label: t(`sources.${value}`) }));
-  return (
-    <FormScreen title={t('new')} form={form} write={create}>
-      <Field name="name" label={t('fields.name')} kind="name" />
-      <Field name="company" label={t('fields.company')} kind="name" />
-      <Field name="phone" label={t('fields.phone')} kind="phone" />
-      <Field name="email" label={t('fields.email')} kind="email" />
-      <Field name="source" as={ChoiceChips} label={t('fields.source')} options={sources} />
-      <Field name="value" label={t('fields.value')} kind="decimal" />
-      <Field name="notes" label={t('fields.notes')} multiline />
-    </FormScreen>
-  );
+  const { user } = useSession();
+  const lead = useLead(id);
+  const statuses = useStatuses();
+  const draft = useLeadDraft(id ?? entryId ?? 'new');
+  const outbox = useOutbox('leads');
+  const title = t(id ? 'edit' : 'new');
+
+  if (!draft || (id && !lead.data) || !(statuses.data || statuses.isFetched)) {
+    return (
+      <Screen title={title}>
+        <QueryState query={{ ...lead, data: undefined }} />
+      </Screen>
+    );
+  }
+
+  const start = outbox.entries.find((entry) => entry.id === entryId)?.body ?? {
+    ownerId: user.id,
+    statusId: statuses.data?.find(({ kind }) => kind === 'open').id,
+  };
+
+  function leave() {
+    if (entryId) outbox.discard(entryId);
+    // The retry toast outlives this screen.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <LeadForm title={title} lead={lead.data} start={start} draft={draft} onSaved={leave} />;
 }

@@ -1,0 +1,50 @@
+import { CALL_OUTCOMES, afterCallSchema } from '@punchline/rules/schemas/leads';
+import { toIso } from '@punchline/rules/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { leadCalls, useLeadWrite } from '../../api/leadWrites.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import FollowUpField from '../reminders/FollowUpField.js';
+import ChoiceChips from '../ui/ChoiceChips.js';
+import Field from '../ui/Field.js';
+import FormSheet from '../ui/FormSheet.js';
+import StatusFields from './StatusFields.js';
+
+export default function AfterCallSheet({ lead, onClose }) {
+  const { t } = useTranslation('leads');
+  const [statusAtFirst] = useState(lead.statusId);
+  const form = useSchemaForm(afterCallSchema, {
+    outcome: 'answered',
+    text: '',
+    statusId: statusAtFirst,
+    lostReason: '',
+    dueAt: null,
+  });
+  const write = useLeadWrite({
+    form,
+    // The reminder goes first: if its time has passed, nothing is saved until that is put right.
+    toCalls: ({ dueAt, statusId, lostReason, ...call }) =>
+      [
+        dueAt && leadCalls.remind(lead, toIso(dueAt)),
+        leadCalls.call(lead, call),
+        (statusId !== statusAtFirst || lostReason) &&
+          leadCalls.update(lead, { statusId, lostReason }),
+      ].filter(Boolean),
+    onDone: onClose,
+  });
+  const outcomes = CALL_OUTCOMES.map((value) => ({ value, label: t(`call.outcomes.${value}`) }));
+  return (
+    <FormSheet title={t('call.title')} form={form} write={write} onClose={onClose}>
+      <Field
+        name="outcome"
+        as={ChoiceChips}
+        hideLabel
+        label={t('fields.outcome')}
+        options={outcomes}
+      />
+      <Field name="text" label={t('fields.text')} />
+      <StatusFields />
+      <Field name="dueAt" as={FollowUpField} label={t('fields.dueAt')} />
+    </FormSheet>
+  );
+}

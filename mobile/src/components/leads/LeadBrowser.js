@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeadCount, useLeads } from '../../api/leads.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useSession } from '../../store/SessionContext.js';
+import LeadTransferSheet from '../imports/LeadTransferSheet.js';
+import EmptyState from '../ui/EmptyState.js';
+import IconButton from '../ui/IconButton.js';
+import PagedList from '../ui/PagedList.js';
+import Screen from '../ui/Screen.js';
+import LeadListHeader from './LeadListHeader.js';
+import LeadRow from './LeadRow.js';
+import LeadToolbar from './LeadToolbar.js';
+import SelectionBar from './SelectionBar.js';
+import { useFiltering } from './useFiltering.js';
+import { useSelection } from './useSelection.js';
+
+/** A whole screen of the leads that match `preset`, to search, filter, export and select from. */
+export default function LeadBrowser({ title, preset, action, empty }) {
+  const { t } = useTranslation('leads');
+  const navigation = useNavigation();
+  const { isManager } = useSession();
+  const now = useNow();
+  const [isTransferring, setTransferring] = useState(false);
+  const filtering = useFiltering(preset);
+  const { filters } = filtering;
+  const { query, items, savedCopy } = useLeads(filters);
+  const isPartial = Boolean(query.hasNextPage || query.isPlaceholderData);
+  const counted = useLeadCount(filters, { enabled: isPartial });
+  const total = isPartial ? counted.data?.count : items.length;
+  const selection = useSelection(filters, total);
+
+  const actions = selection.isActive ? (
+    <IconButton icon="close" label={t('select.stop')} onPress={selection.stop} />
+  ) : (
+    <>
+      <IconButton
+        icon="swap-vertical"
+        label={t(isManager ? 'imports:transfer.title' : 'imports:transfer.exportTitle')}
+        onPress={() => setTransferring(true)}
+      />
+      {action}
+    </>
+  );
+
+  const nothingMatches = (
+    <EmptyState
+      icon="search-outline"
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+      action={{ label: t('noMatch.clear'), variant: 'soft', onPress: filtering.clear }}
+    />
+  );
+
+  function renderLead(lead) {
+    const toggle = () => !lead.isUnsent && selection.toggle(lead.id);
+    return (
+      <LeadRow
+        lead={lead}
+        now={now}
+        checked={selection.isActive ? selection.has(lead.id) : undefined}
+        onPress={selection.isActive ? toggle : () => navigation.navigate('Lead', { id: lead.id })}
+        onLongPress={toggle}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={selection.isActive ? t('select.count', { count: selection.count }) : title}
+      scroll={false}
+      actions={actions}
+      toolbar={
+        (items.length > 0 ||
+          filtering.isNarrowed ||
+          !query.isSuccess ||
+          query.isPlaceholderData) && <LeadToolbar filtering={filtering} />
+      }
+      footer={selection.isActive && <SelectionBar selection={selection} />}
+    >
+      <PagedList
+        // Another search starts at the top.
+        key={JSON.stringify(filters)}
+        query={query}
+        items={items}
+        header={<LeadListHeader total={total} selection={selection} savedCopy={savedCopy} />}
+        empty={filtering.isNarrowed ? nothingMatches : empty}
+        renderItem={renderLead}
+      />
+      {isTransferring && (
+        <LeadTransferSheet filters={filters} onClose={() => setTransferring(false)} />
+      )}
+    </Screen>
+  );
+}

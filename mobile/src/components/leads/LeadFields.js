@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../store/SessionContext.js';
+import ChoiceChips from '../ui/ChoiceChips.js';
+import Field from '../ui/Field.js';
+import SelectField from '../ui/SelectField.js';
+import StatusFields from './StatusFields.js';
+import { useAssigneeOptions, useSourceOptions } from './useLeadOptions.js';
+
+export default function LeadFields({ ownerName, contactWarning }) {
+  const { t } = useTranslation('leads');
+  const { isManager, organisation } = useSession();
+  const sources = useSourceOptions();
+  const owners = useAssigneeOptions();
+  return (
+    <>
+      <Field name="name" label={t('fields.name')} kind="name" />
+      <Field name="company" label={t('fields.company')} kind="name" />
+      <Field name="phone" label={t('fields.phone')} kind="phone" />
+      <Field name="email" label={t('fields.email')} kind="email" />
+      {contactWarning}
+      <Field name="source" as={ChoiceChips} label={t('fields.source')} options={sources} />
+      <Field
+        name="value"
+        label={t('fields.value')}
+        kind="decimal"
+        placeholder={organisation.currency}
+      />
+      <StatusFields />
+      {isManager && (
+        <Field
+          name="ownerId"
+          as={SelectField}
+          label={t('fields.ownerId')}
+          options={owners}
+          fallback={ownerName}
+        />
+      )}
+      <Field name="notes" label={t('fields.notes')} multiline />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { themedStyles } from '../../constants/theme.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useSession } from '../../store/SessionContext.js';
+import Avatar from '../ui/Avatar.js';
+import Card from '../ui/Card.js';
+import Chip from '../ui/Chip.js';
+import Icon from '../ui/Icon.js';
+import Row from '../ui/Row.js';
+import Stack from '../ui/Stack.js';
+import Text from '../ui/Text.js';
+import LeadStatusChip from './LeadStatusChip.js';
+
+/** While leads are being selected, `checked` is true or false and the row is a checkbox. */
+export default function LeadRow({ lead, now, checked, ...press }) {
+  const styles = useStyles();
+  const { t } = useTranslation('leads');
+  const { user } = useSession();
+  const format = useFormat();
+  const isCheckbox = checked !== undefined;
+  const isOverdue = Date.parse(lead.nextReminderAt) < now;
+  const detail = [lead.company, lead.ownerId !== user.id && lead.ownerName].filter(Boolean);
+  return (
+    <Card
+      testID="lead-row"
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      style={[styles.card, checked && styles.checked]}
+      {...press}
+    >
+      <Row gap="md">
+        {isCheckbox ? (
+          <Icon
+            name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={28}
+            color={checked ? 'primary' : 'muted'}
+            style={styles.tick}
+          />
+        ) : (
+          <Avatar name={lead.name} />
+        )}
+        <Stack grow>
+          <Row spread align="flex-start">
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
+              {lead.name}
+            </Text>
+            {lead.value != null && (
+              <Text variant="strong" color="primary">
+                {format.money(lead.value)}
+              </Text>
+            )}
+          </Row>
+          {detail.length > 0 && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {detail.join(' · ')}
+            </Text>
+          )}
+          <Row wrap gap="xs" style={styles.chips}>
+            <LeadStatusChip statusId={lead.statusId} />
+            {lead.nextReminderAt && (
+              <Chip
+                icon="alarm-outline"
+                tone={isOverdue ? 'danger' : 'primary'}
+                label={isOverdue ? t('list.overdue') : format.dateTime(lead.nextReminderAt)}
+              />
+            )}
+            {lead.hasQueuedChanges && (
+              <Chip tone="warning" icon="cloud-upload-outline" label={t('outbox:pending')} />
+            )}
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors, spacing }) => ({
+  card: { paddingVertical: spacing.md },
+  checked: { borderColor: colors.tones.primary.text },
+  tick: { width: 42, textAlign: 'center' },
+  name: { flexShrink: 1 },
+  chips: { marginTop: spacing.xs },
+}));

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { sizes } from '../../constants/layout.js';
+import IconButton from '../ui/IconButton.js';
+import Row from '../ui/Row.js';
+import SearchField from '../ui/SearchField.js';
+import Stack from '../ui/Stack.js';
+import FilterSheet from './FilterSheet.js';
+import StatusTabs from './StatusTabs.js';
+
+export default function LeadToolbar({ filtering }) {
+  const { t } = useTranslation('leads');
+  const [isOpen, setOpen] = useState(false);
+  const { preset, chosen, choose, search, setSearch } = filtering;
+
+  function openFilters() {
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
+  return (
+    <>
+      <Row>
+        <Stack grow>
+          <SearchField
+            label={t('list.search')}
+            placeholder={t('list.searchHint')}
+            maxLength={200}
+            value={search}
+            onChange={setSearch}
+          />
+        </Stack>
+        <IconButton
+          icon="options-outline"
+          label={t('filters.title')}
+          badge={[chosen.ownerId, chosen.source].filter(Boolean).length}
+          style={styles.filters}
+          onPress={openFilters}
+        />
+      </Row>
+      {!preset.statusId && (
+        <StatusTabs
+          kind={preset.kind}
+          value={chosen.statusId}
+          onChange={(statusId) => choose({ statusId })}
+        />
+      )}
+      {isOpen && <FilterSheet filtering={filtering} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { width: sizes.control, height: sizes.control } });

@@ -1,0 +1,11 @@
+import { sql } from '../db/sql.js';
+import { leadQuery } from './filters.js';
+
+// Unlike a page, a count visits every match, so it runs as a report.
+export default {
+  url: import.meta.url,
+  read(db, { actor, filters }) {
+    const { from, where, values } = leadQuery(db, actor, filters);
+    return sql(db, `SELECT count(*) AS count FROM ${from} WHERE ${where}`).get(values);
+  },
+};
