@@ -4,6 +4,7 @@ CREATE TABLE statuses (
   name TEXT NOT NULL,
   "order" INTEGER NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('open', 'won', 'lost')),
-  color TEXT NOT NULL
+  color TEXT NOT NULL,
+  clientId TEXT
 ) STRICT;
 CREATE INDEX statusesByOrganisation ON statuses (orgId, "order");

@@ -1,1 +1,12 @@
-export const leadReportRoutes = [];
+import { MANAGERS } from '@punchline/rules/schemas/people';
+import ScorecardScreen from './ScorecardScreen.js';
+
+export const leadReportRoutes = [
+  {
+    name: 'Scorecard',
+    path: 'scorecard',
+    component: ScorecardScreen,
+    roles: MANAGERS,
+    menu: { section: 'people', icon: 'ribbon-outline', label: 'leadReports:scorecard.title' },
+  },
+];

@@ -1,1 +1,12 @@
-export const statusRoutes = [];
+import { ADMINS } from '@punchline/rules/schemas/people';
+import StatusesScreen from './StatusesScreen.js';
+
+export const statusRoutes = [
+  {
+    name: 'Statuses',
+    path: 'statuses',
+    component: StatusesScreen,
+    roles: ADMINS,
+    menu: { section: 'leads', icon: 'pricetags-outline', label: 'statuses:title' },
+  },
+];

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../constants/layout.js';
+import Icon from '../ui/Icon.js';
+import Row from '../ui/Row.js';
+import Text from '../ui/Text.js';
+import Touchable from '../ui/Touchable.js';
+
+/** A figure that opens its leads. Its child, if any, is the bar that pictures it. */
+export default function FigureRow({ label, value, dot, variant = 'strong', onPress, children }) {
+  return (
+    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
+      <Row>
+        {dot && <Icon name="ellipse" size={12} color={dot} />}
+        <Text numberOfLines={2} style={styles.label}>
+          {label}
+        </Text>
+        <Text variant={variant} style={styles.value}>
+          {value}
+        </Text>
+        <Icon name="chevron-forward" size={16} />
+      </Row>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.target, justifyContent: 'center', gap: spacing.xs },
+  label: { flex: 1 },
+  value: { maxWidth: '70%', textAlign: 'right' },
+});

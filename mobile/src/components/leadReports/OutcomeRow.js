@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { themedStyles, useTheme } from '../../constants/theme.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import ProgressBar from '../ui/ProgressBar.js';
+import Row from '../ui/Row.js';
+import Stack from '../ui/Stack.js';
+import Text from '../ui/Text.js';
+import Touchable from '../ui/Touchable.js';
+
+const TONES = { won: 'success', lost: 'danger' };
+
+export default function OutcomeRow({ outcome, onOpen }) {
+  const styles = useStyles();
+  const { tones } = useTheme().colors;
+  const { t } = useTranslation('leadReports');
+  const format = useFormat();
+  return (
+    <Row gap="xs">
+      <Stack grow gap="xs" style={styles.rate}>
+        <Row>
+          <Text numberOfLines={2} style={styles.name}>
+            {outcome.name}
+          </Text>
+          <Text variant="strong">{format.percent(outcome.conversionRate)}</Text>
+        </Row>
+        <ProgressBar share={outcome.conversionRate} />
+      </Stack>
+      {Object.entries(TONES).map(([kind, tone]) => {
+        const title = `${outcome.name} · ${t(kind)}`;
+        const count = format.number(outcome[kind]);
+        return (
+          <Touchable
+            key={kind}
+            aria-label={`${title}: ${count}`}
+            onPress={() => onOpen(title, kind)}
+            style={[styles.count, { backgroundColor: tones[tone].soft }]}
+          >
+            <Text variant="strong" color={tone}>
+              {count}
+            </Text>
+            <Text variant="chip" color={tone}>
+              {t(`short.${kind}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ radii, sizes, spacing }) => ({
+  rate: { marginRight: spacing.sm },
+  name: { flex: 1 },
+  count: {
+    minWidth: sizes.target,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+}));
