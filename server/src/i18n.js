@@ -32,11 +32,14 @@ function addDateFormat(name, options, toTimestamp) {
 }
 
 // Stored texts keep plain values, which become words in the reader's language:
-// {{date, day}}, {{month, month}}, {{time, clock}}, and {{key, term}} for another message.
+// {{date, day}}, {{month, month}}, {{time, clock}}, and {{key, term}} or {{keys, terms}} for messages.
 addDateFormat('day', { dateStyle: 'medium' }, (date) => date);
 addDateFormat('month', { month: 'long', year: 'numeric' }, (month) => month);
 addDateFormat('clock', { timeStyle: 'short' }, (time) => `1970-01-01T${time}Z`);
 i18n.services.formatter.add('term', (key, language) => i18n.t(key, { lng: language }));
+i18n.services.formatter.add('terms', (keys, language) =>
+  new Intl.ListFormat(language).format(keys.map((key) => i18n.t(key, { lng: language }))),
+);
 
 const translators = Object.fromEntries(
   LANGUAGES.map((language) => [language, i18n.getFixedT(language)]),
