@@ -7,12 +7,14 @@ import StatTile from '../ui/StatTile.js';
 
 export const DAY_FIGURES = ['present', 'late', 'absent', 'leave'];
 export const LIVE_FIGURES = ['clockedIn', 'late', 'absent', 'leave'];
+const LONGEST_IN_ONE_ROW = 4;
 
 /** A tile for each of the `names` in `figures`. The `chosen` one is outlined. */
 export default function FigureTiles({ figures, names = DAY_FIGURES, chosen, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const isWide = names.some((name) => format.number(figures[name]).length > LONGEST_IN_ONE_ROW);
   return (
     <Row wrap gap="xs" align="stretch">
       {names.map((name) => (
@@ -22,7 +24,7 @@ export default function FigureTiles({ figures, names = DAY_FIGURES, chosen, onCh
           label={t(name === 'clockedIn' ? 'reports:inNow' : `dayStatus.${name}`)}
           value={format.number(figures[name])}
           onPress={onChoose && (() => onChoose(name))}
-          style={[styles.tile, name === chosen && styles.chosen]}
+          style={[styles.tile, isWide && styles.wide, name === chosen && styles.chosen]}
         />
       ))}
     </Row>
@@ -31,5 +33,6 @@ export default function FigureTiles({ figures, names = DAY_FIGURES, chosen, onCh
 
 const useStyles = themedStyles(({ colors }) => ({
   tile: { paddingHorizontal: 0, borderWidth: 2, borderColor: 'transparent' },
+  wide: { flexBasis: '40%' },
   chosen: { borderColor: colors.tones.primary.text },
 }));

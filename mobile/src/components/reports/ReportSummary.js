@@ -14,7 +14,7 @@ export default function ReportSummary({ report, only, onNarrow }) {
   const facts = [
     team?.name,
     isToday ? t('presentOf', headcount) : t('people', { count: headcount.people }),
-    t('hours', { hours: format.number(totals.hours) }),
+    totals.hours > 0 && t('hours', { hours: format.number(totals.hours) }),
     locked && t('locked'),
   ];
 
