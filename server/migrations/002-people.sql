@@ -3,15 +3,6 @@ ALTER TABLE accounts ADD COLUMN clientId TEXT;
 CREATE UNIQUE INDEX usersByStaffNumber ON users (orgId, staffNumber COLLATE NOCASE)
   WHERE staffNumber IS NOT NULL;
 
--- The days a person was not expected to clock in. `toDate` is included, and null while it lasts.
-CREATE TABLE exemptPeriods (
-  userId TEXT NOT NULL REFERENCES users (id),
-  fromDate TEXT NOT NULL,
-  toDate TEXT,
-  madeOn TEXT NOT NULL
-) STRICT;
-CREATE INDEX exemptPeriodsByUser ON exemptPeriods (userId);
-
 -- A deleted team keeps its row, so that its announcements never become everyone's.
 ALTER TABLE teams ADD COLUMN deleted INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE teams ADD COLUMN clientId TEXT;

@@ -6,9 +6,9 @@ export async function loadSession({ storage, secureStore }) {
     storage.getItem(SESSION_KEY),
     secureStore.getItem(TOKEN_KEY),
   ]);
-  const { serverUrl, user, organisation } = JSON.parse(saved) ?? {};
+  const session = JSON.parse(saved) ?? {};
   // iOS keeps the token across a reinstall, so alone it is not a session.
-  return token && user ? { serverUrl, token, user, organisation } : { serverUrl };
+  return token && session.user ? { ...session, token } : { serverUrl: session.serverUrl };
 }
 
 // In this order, a write cut short never leaves one person's profile beside another's token.

@@ -4,7 +4,8 @@ import { sql } from '../db/sql.js';
 const TEAMS = `
   SELECT teams.id, teams.orgId, teams.name,
     supervisor.id AS supervisorId, supervisor.name AS supervisorName,
-    (SELECT count(*) FROM users WHERE teamId = teams.id AND active) AS memberCount
+    (SELECT count(*) FROM users WHERE teamId = teams.id AND active) AS memberCount,
+    (SELECT scheduleId FROM scheduleAssignments WHERE holderId = teams.id ORDER BY fromDate DESC) AS scheduleId
   FROM teams LEFT JOIN users supervisor
     ON supervisor.id = teams.supervisorId AND supervisor.active AND supervisor.role <> 'employee'
   WHERE teams.orgId = ? AND NOT teams.deleted`;

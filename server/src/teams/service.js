@@ -3,6 +3,7 @@ import { MANAGERS } from '@punchline/rules/schemas/people';
 import { recordAudit } from '../audit/record.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';
 import { publish } from '../notifications/publish.js';
+import { assignSchedule } from '../schedules/assignments.js';
 import { NONE } from '../users/audit.js';
 import { activeUserIds, findUser } from '../users/queries.js';
 import {
@@ -49,11 +50,13 @@ const announceChange = (context, { id, orgId }) =>
     viewers: activeUserIds(context.db, orgId),
   });
 
-export const updateTeam = (context, actor, id, { name, supervisorId }) =>
+export const updateTeam = (context, actor, id, { name, supervisorId, ...schedule }) =>
   context.transaction(() => {
     const team = readTeam(context, actor, id);
     if (name) saveTeamName(context.db, id, name);
     if (supervisorId !== undefined) appointSupervisor(context, actor, team, supervisorId);
+    if (schedule.scheduleId !== undefined)
+      assignSchedule(context, actor, { teamId: id, ...schedule });
     announceChange(context, team);
     return readTeam(context, actor, id);
   });

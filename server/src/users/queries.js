@@ -3,7 +3,8 @@ import { sql } from '../db/sql.js';
 
 const USERS = `
   SELECT users.*, accounts.email, accounts.verifiedAt IS NOT NULL AS emailVerified,
-    teams.name AS teamName
+    teams.name AS teamName,
+    (SELECT scheduleId FROM scheduleAssignments WHERE holderId = users.id ORDER BY fromDate DESC) AS scheduleId
   FROM users
   LEFT JOIN accounts ON accounts.id = users.authId
   LEFT JOIN teams ON teams.id = users.teamId`;
@@ -46,6 +47,15 @@ export const saveUser = (db, user) =>
     active: Number(user.active),
     expectedToClockIn: Number(user.expectedToClockIn),
   });
+
+export const startInactivePeriod = (db, userId, now) =>
+  sql(db, 'INSERT INTO inactivePeriods (userId, fromAt) VALUES (?, ?)').run(userId, now);
+
+export const endInactivePeriod = (db, userId, now) =>
+  sql(db, 'UPDATE inactivePeriods SET untilAt = ? WHERE userId = ? AND untilAt IS NULL').run(
+    now,
+    userId,
+  );
 
 export const findByStaffNumber = (db, orgId, staffNumber) =>
   sql(db, 'SELECT id, name FROM users WHERE orgId = ? AND staffNumber = ? COLLATE NOCASE').get(

@@ -1,25 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { fold } from '@punchline/rules/text';
+import { searchPeople } from '@punchline/rules/people';
 import { endSessions } from '../accounts/sessions.js';
 import { loadCalendar } from '../calendar/calendar.js';
+import { recordExpectationChange, recordTeamChange } from '../calendar/personChanges.js';
 import { ruleBroken } from '../http/errors.js';
 import { pageOfAll } from '../http/paging.js';
 import { deleteInvitesFrom } from '../invites/queries.js';
 import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { publish } from '../notifications/publish.js';
+import { assignSchedule } from '../schedules/assignments.js';
 import { peopleInScope, requireInScope, viewersOf } from '../scope.js';
 import { findTeam } from '../teams/queries.js';
 import { requireOwnTeam } from '../teams/service.js';
 import { auditUserChange } from './audit.js';
-import { endExemption, recordActive, startExemption } from './periods.js';
 import {
   activeAdminIds,
   countLeadsOf,
+  endInactivePeriod,
   findByStaffNumber,
   findUser,
   findUsers,
   insertUser,
   saveUser,
+  startInactivePeriod,
 } from './queries.js';
 
 const isActiveAdmin = (user) => user.active && user.role === 'admin';
@@ -34,12 +37,8 @@ export function addUser(context, person) {
   return id;
 }
 
-export function listUsers({ db }, actor, query) {
-  const wanted = fold(query.q);
-  const matches = ({ name, email, staffNumber, teamName }) =>
-    !wanted || fold([name, email, staffNumber, teamName].join(' ')).includes(wanted);
-  return pageOfAll(findUsers(db, peopleInScope(db, actor)).filter(matches), query);
-}
+export const listUsers = ({ db }, actor, query) =>
+  pageOfAll(searchPeople(findUsers(db, peopleInScope(db, actor)), query.q), query);
 
 const withLeadCount = (db, id) => ({ ...findUser(db, id), leadCount: countLeadsOf(db, id) });
 
@@ -57,10 +56,11 @@ export function changeUser(context, actor, before, changes) {
   const earlierViewers = viewersOf(db, id);
 
   keepingLockedMonths(context, { orgId, userIds: [id], from: today }, () => {
+    recordTeamChange(context, before, user.teamId);
+    recordExpectationChange(context, before, user.expectedToClockIn);
+    if (before.active && !user.active) startInactivePeriod(db, id, clock());
+    if (!before.active && user.active) endInactivePeriod(db, id, clock());
     saveUser(db, user);
-    if (user.active !== before.active) recordActive(context, user);
-    if (user.expectedToClockIn !== before.expectedToClockIn)
-      (user.expectedToClockIn ? endExemption : startExemption)(db, user, today);
     if (!user.active) endSessions(context, id);
     // They know those codes, and could use one to let themselves back in.
     if (isActiveAdmin(before) && !isActiveAdmin(user)) deleteInvitesFrom(db, user);
@@ -91,5 +91,7 @@ export const updateUser = (context, actor, id, { scheduleId, effectiveFrom, ...c
     // Their team may have been deleted while they were deactivated.
     const teamIsGone = changes.active && !findTeam(db, actor.orgId, before.teamId);
     changeUser(context, actor, before, { ...(teamIsGone && { teamId: null }), ...changes });
+    if (scheduleId !== undefined)
+      assignSchedule(context, actor, { userId: id, scheduleId, effectiveFrom });
     return withLeadCount(db, id);
   });

@@ -11,7 +11,7 @@ import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
 import ServerLine from './ServerLine.js';
 
-export default function EntryPage({ title, subtitle, onBack, children }) {
+export default function EntryPage({ title, subtitle, hideServer, onBack, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export default function EntryPage({ title, subtitle, onBack, children }) {
                   {title}
                 </Text>
                 <Text color="muted">{subtitle}</Text>
-                <ServerLine changeable={!onBack} />
+                {!hideServer && <ServerLine changeable={!onBack} />}
               </Stack>
               {children}
             </Card>

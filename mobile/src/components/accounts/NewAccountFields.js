@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Field from '../ui/Field.js';
+import EmailField from './EmailField.js';
+import PasswordField from './PasswordField.js';
 
 export default function NewAccountFields() {
   const { t } = useTranslation('accounts');
@@ -12,21 +14,8 @@ export default function NewAccountFields() {
         icon="person-outline"
         autoComplete="name"
       />
-      <Field
-        name="email"
-        label={t('fields.email')}
-        kind="email"
-        icon="mail-outline"
-        autoComplete="email"
-      />
-      <Field
-        name="password"
-        label={t('fields.password')}
-        hint={t('fields.passwordHint')}
-        kind="password"
-        icon="lock-closed-outline"
-        autoComplete="new-password"
-      />
+      <EmailField />
+      <PasswordField isNew />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../store/SessionContext.js';
 import Avatar from '../ui/Avatar.js';
@@ -7,6 +8,7 @@ import ListRow from '../ui/ListRow.js';
 
 export default function ProfileCard() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { user } = useSession();
   return (
     <Card flush>
@@ -15,6 +17,7 @@ export default function ProfileCard() {
         title={user.name}
         detail={user.email}
         trailing={<Chip tone="primary" label={t(`roles.${user.role}`)} />}
+        onPress={() => navigation.navigate('Profile')}
       />
     </Card>
   );

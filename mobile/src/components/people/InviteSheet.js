@@ -1,23 +1,50 @@
+import { groupedCode, inviteLink } from '@punchline/rules/inviteLinks';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServerOptions } from '../../api/accounts.js';
+import { useRevokeInvite } from '../../api/invites.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useConfirm } from '../../store/ConfirmContext.js';
 import { useServices } from '../../store/ServicesContext.js';
 import { useSession } from '../../store/SessionContext.js';
 import Button from '../ui/Button.js';
 import HeroCard from '../ui/HeroCard.js';
 import Sheet from '../ui/Sheet.js';
+import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
+import { describePlace } from './describePlace.js';
+import InviteMailSheet from './InviteMailSheet.js';
 
 export default function InviteSheet({ invite, onClose }) {
   const { t } = useTranslation('people');
   const format = useFormat();
+  const confirm = useConfirm();
   const { shareText } = useServices();
   const { organisation, serverUrl } = useSession();
-  const code = `${invite.code.slice(0, 4)}-${invite.code.slice(4)}`;
+  const canMail = useServerOptions().data?.mailsInvites;
+  const revoke = useRevokeInvite({ onSuccess: onClose });
+  const [mailing, setMailing] = useState(false);
+  const code = groupedCode(invite.code);
+  const link = invite.link ?? inviteLink(serverUrl, invite.code);
+
   const share = () =>
-    shareText(t('invite.message', { organisation: organisation.name, serverUrl, code }));
+    shareText(t('invite.message', { organisation: organisation.name, link, code }));
+
+  async function revokeIfSure() {
+    const question = {
+      title: t('invite.revokeQuestion'),
+      message: t('invite.revokeMessage'),
+      confirmLabel: t('invite.revoke'),
+    };
+    if (await confirm(question)) revoke.mutate(invite.id);
+  }
+
   return (
     <Sheet title={t('invite.ready')} onClose={onClose}>
       <HeroCard>
+        <Text variant="label" color="onBrandMuted" centered>
+          {describePlace(t, invite)}
+        </Text>
         <Text selectable variant="display" color="onBrand" centered>
           {code}
         </Text>
@@ -25,7 +52,27 @@ export default function InviteSheet({ invite, onClose }) {
           {t('invite.validUntil', { when: format.dateTime(invite.expiresAt) })}
         </Text>
       </HeroCard>
-      <Button icon="share-outline" label={t('common:actions.share')} onPress={share} />
+      <Stack gap="sm">
+        <Button icon="share-outline" label={t('invite.share')} onPress={share} />
+        {canMail && (
+          <Button
+            variant="soft"
+            icon="mail-outline"
+            label={t('invite.mail')}
+            onPress={() => setMailing(true)}
+          />
+        )}
+        <Button
+          variant="plain"
+          tone="danger"
+          label={t('invite.revoke')}
+          busy={revoke.isPending}
+          onPress={revokeIfSure}
+        />
+      </Stack>
+      {mailing && (
+        <InviteMailSheet invite={invite} onSent={onClose} onClose={() => setMailing(false)} />
+      )}
     </Sheet>
   );
 }

@@ -1,17 +1,39 @@
-import { teamSchema } from '@punchline/rules/schemas/people';
+import { MANAGERS, teamSchema } from '@punchline/rules/schemas/people';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCreateTeam } from '../../api/people.js';
+import { v4 as uuid } from 'uuid';
+import { usePeople, useSaveTeam } from '../../api/people.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import Field from '../ui/Field.js';
 import FormSheet from '../ui/FormSheet.js';
+import SelectField from '../ui/SelectField.js';
 
-export default function TeamSheet({ onClose }) {
+/** Edits `team`, or adds one. */
+export default function TeamSheet({ team, onClose }) {
   const { t } = useTranslation('people');
-  const form = useSchemaForm(teamSchema, { name: '' });
-  const create = useCreateTeam({ form, onSuccess: onClose });
+  const { id, name = '', supervisorId = null, supervisorName } = team ?? {};
+  const [clientId] = useState(() => uuid());
+  const form = useSchemaForm(teamSchema, { name, supervisorId, clientId });
+  const save = useSaveTeam(id, { form, onSuccess: onClose });
+  const candidates = (usePeople().data ?? [])
+    .filter((person) => person.active && MANAGERS.includes(person.role))
+    .map((person) => ({ value: person.id, label: person.name }));
   return (
-    <FormSheet title={t('teams.new')} form={form} write={create} onClose={onClose}>
+    <FormSheet
+      title={t(team ? 'teams.edit' : 'teams.new')}
+      form={form}
+      write={save}
+      onClose={onClose}
+    >
       <Field name="name" label={t('teams.name')} kind="name" />
+      <Field
+        name="supervisorId"
+        as={SelectField}
+        label={t('common:roles.supervisor')}
+        hint={t('teams.supervisorHint')}
+        options={[{ value: null, label: t('teams.noSupervisor') }, ...candidates]}
+        fallback={supervisorName}
+      />
     </FormSheet>
   );
 }

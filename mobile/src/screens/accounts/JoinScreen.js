@@ -1,24 +1,16 @@
-import { joinSchema } from '@punchline/rules/schemas/accounts';
-import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { useJoin } from '../../api/accounts.js';
-import EntryPage from '../../components/accounts/EntryPage.js';
-import NewAccountFields from '../../components/accounts/NewAccountFields.js';
-import Field from '../../components/ui/Field.js';
-import SubmitButton from '../../components/ui/SubmitButton.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { readServerUrl } from '@punchline/rules/inviteLinks';
+import { useSession } from '../../store/SessionContext.js';
+import InviteServerScreen from './InviteServerScreen.js';
+import JoinFormScreen from './JoinFormScreen.js';
+import ServerScreen from './ServerScreen.js';
 
-export default function JoinScreen({ navigation }) {
-  const { t } = useTranslation('accounts');
-  const form = useSchemaForm(joinSchema, { code: '', name: '', email: '', password: '' });
-  const join = useJoin(form);
-  return (
-    <EntryPage title={t('join.title')} subtitle={t('join.subtitle')} onBack={navigation.goBack}>
-      <FormProvider {...form}>
-        <Field name="code" label={t('fields.code')} kind="code" icon="ticket-outline" />
-        <NewAccountFields />
-        <SubmitButton write={join} label={t('join.submit')} />
-      </FormProvider>
-    </EntryPage>
-  );
+/** An invite link gives `server` and `code`. Anyone can make a link, so its server is shown first. */
+export default function JoinScreen({ navigation, route }) {
+  const { server = '', code = '' } = route.params ?? {};
+  const { serverUrl } = useSession();
+  const linkedUrl = readServerUrl(String(server));
+  if (linkedUrl && linkedUrl !== serverUrl)
+    return <InviteServerScreen linkedUrl={linkedUrl} onBack={navigation.goBack} />;
+  if (!serverUrl) return <ServerScreen navigation={navigation} />;
+  return <JoinFormScreen key={code} code={code} onBack={navigation.goBack} />;
 }

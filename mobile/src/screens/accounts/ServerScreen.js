@@ -1,27 +1,20 @@
+import { readInviteLink } from '@punchline/rules/inviteLinks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isPunchlineServer } from '../../api/accounts.js';
 import EntryPage from '../../components/accounts/EntryPage.js';
+import { useConnect } from '../../components/accounts/useConnect.js';
 import Button from '../../components/ui/Button.js';
 import TextField from '../../components/ui/TextField.js';
-import { useSession } from '../../store/SessionContext.js';
 
-function toServerUrl(typed) {
-  const address = typed.trim().toLowerCase().replace(/\/+$/, '');
-  return /^https?:\/\//.test(address) ? address : `https://${address}`;
-}
-
-export default function ServerScreen() {
+export default function ServerScreen({ navigation }) {
   const { t } = useTranslation('accounts');
-  const { chooseServer } = useSession();
+  const { connect, isConnecting, error } = useConnect();
   const [address, setAddress] = useState('');
-  const [state, setState] = useState('typing');
 
-  async function check() {
-    setState('checking');
-    const serverUrl = toServerUrl(address);
-    if (address.trim() && (await isPunchlineServer(serverUrl))) chooseServer(serverUrl);
-    else setState('failed');
+  async function submit() {
+    const invite = readInviteLink(address);
+    const connected = await connect(invite?.server ?? address);
+    if (connected && invite) navigation.navigate('Join', { code: invite.code });
   }
 
   return (
@@ -33,10 +26,10 @@ export default function ServerScreen() {
         placeholder="punchline.example.com"
         value={address}
         onChange={setAddress}
-        onSubmitEditing={check}
-        error={state === 'failed' ? t('server.notFound') : undefined}
+        onSubmitEditing={submit}
+        error={error}
       />
-      <Button label={t('server.connect')} busy={state === 'checking'} onPress={check} />
+      <Button label={t('server.connect')} busy={isConnecting} onPress={submit} />
     </EntryPage>
   );
 }

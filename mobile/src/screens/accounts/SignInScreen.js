@@ -1,10 +1,11 @@
 import { signInSchema } from '@punchline/rules/schemas/accounts';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useEntryOptions, useSignIn } from '../../api/accounts.js';
+import { useServerOptions, useSignIn } from '../../api/accounts.js';
+import EmailField from '../../components/accounts/EmailField.js';
 import EntryPage from '../../components/accounts/EntryPage.js';
+import PasswordField from '../../components/accounts/PasswordField.js';
 import Button from '../../components/ui/Button.js';
-import Field from '../../components/ui/Field.js';
 import Stack from '../../components/ui/Stack.js';
 import SubmitButton from '../../components/ui/SubmitButton.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -13,28 +14,22 @@ export default function SignInScreen({ navigation }) {
   const { t } = useTranslation('accounts');
   const form = useSchemaForm(signInSchema, { email: '', password: '' });
   const signIn = useSignIn(form);
-  const options = useEntryOptions();
+  const options = useServerOptions();
   return (
     <EntryPage title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
       <FormProvider {...form}>
-        <Field
-          name="email"
-          label={t('fields.email')}
-          kind="email"
-          icon="mail-outline"
-          autoComplete="email"
-        />
-        <Field
-          name="password"
-          label={t('fields.password')}
-          kind="password"
-          icon="lock-closed-outline"
-          autoComplete="current-password"
+        <EmailField />
+        <PasswordField
           enterKeyHint="go"
           onSubmitEditing={form.handleSubmit((values) => signIn.mutate(values))}
         />
         <Stack gap="sm">
           <SubmitButton write={signIn} label={t('signIn.submit')} />
+          <Button
+            variant="plain"
+            label={t('signIn.forgot')}
+            onPress={() => navigation.navigate('Forgot', { email: form.getValues('email') })}
+          />
           <Button
             variant="soft"
             icon="ticket-outline"

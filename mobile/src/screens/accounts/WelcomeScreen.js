@@ -3,5 +3,5 @@ import ServerScreen from './ServerScreen.js';
 import SignInScreen from './SignInScreen.js';
 
 export default function WelcomeScreen(props) {
-  return useSession().serverUrl ? <SignInScreen {...props} /> : <ServerScreen />;
+  return useSession().serverUrl ? <SignInScreen {...props} /> : <ServerScreen {...props} />;
 }

@@ -1,35 +1,52 @@
-import { ROLES, inviteSchema } from '@punchline/rules/schemas/people';
+import { inviteSchema } from '@punchline/rules/schemas/people';
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateInvite, useTeams } from '../../api/people.js';
+import { v4 as uuid } from 'uuid';
+import { useCreateInvite, useOpenInvites } from '../../api/invites.js';
+import InviteRow from '../../components/people/InviteRow.js';
 import InviteSheet from '../../components/people/InviteSheet.js';
-import ChoiceChips from '../../components/ui/ChoiceChips.js';
-import Field from '../../components/ui/Field.js';
+import PlaceFields from '../../components/people/PlaceFields.js';
+import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
-import SelectField from '../../components/ui/SelectField.js';
+import Section from '../../components/ui/Section.js';
+import Stack from '../../components/ui/Stack.js';
 import SubmitButton from '../../components/ui/SubmitButton.js';
+import Text from '../../components/ui/Text.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
 export default function InviteScreen() {
   const { t } = useTranslation('people');
-  const form = useSchemaForm(inviteSchema, { role: 'employee', teamId: null });
-  const create = useCreateInvite({ form });
-  const roles = ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }));
-  const teams = (useTeams().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const invites = useOpenInvites();
+  const [shown, setShown] = useState(null);
+  const [clientId] = useState(() => uuid());
+  const form = useSchemaForm(inviteSchema, { role: 'employee', teamId: null, clientId });
+  const create = useCreateInvite({
+    form,
+    onSuccess(invite) {
+      form.setValue('clientId', uuid());
+      setShown(invite);
+    },
+  });
   return (
     <FormProvider {...form}>
       <Screen
         title={t('invite.title')}
+        scroll={false}
         footer={<SubmitButton write={create} label={t('invite.submit')} />}
       >
-        <Field name="role" as={ChoiceChips} label={t('role')} options={roles} />
-        <Field
-          name="teamId"
-          as={SelectField}
-          label={t('team')}
-          options={[{ value: null, label: t('noTeam') }, ...teams]}
+        <PagedList
+          query={invites}
+          header={
+            <Stack gap="edge">
+              <PlaceFields />
+              <Section title={t('invite.open')} />
+            </Stack>
+          }
+          empty={<Text color="muted">{t('invite.noneOpen')}</Text>}
+          renderItem={(invite) => <InviteRow invite={invite} onPress={() => setShown(invite)} />}
         />
-        {create.data && <InviteSheet invite={create.data} onClose={create.reset} />}
+        {shown && <InviteSheet invite={shown} onClose={() => setShown(null)} />}
       </Screen>
     </FormProvider>
   );

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeams } from '../../api/people.js';
+import TeamRow from '../../components/people/TeamRow.js';
 import TeamSheet from '../../components/people/TeamSheet.js';
-import Card from '../../components/ui/Card.js';
 import EmptyState from '../../components/ui/EmptyState.js';
 import IconButton from '../../components/ui/IconButton.js';
-import ListRow from '../../components/ui/ListRow.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 
-export default function TeamsScreen() {
+export default function TeamsScreen({ navigation }) {
   const { t } = useTranslation('people');
   const teams = useTeams();
   const [adding, setAdding] = useState(false);
@@ -31,13 +30,7 @@ export default function TeamsScreen() {
           />
         }
         renderItem={(team) => (
-          <Card flush>
-            <ListRow
-              icon="people-outline"
-              title={team.name}
-              detail={team.supervisorName ?? t('teams.noSupervisor')}
-            />
-          </Card>
+          <TeamRow team={team} onPress={() => navigation.navigate('Team', { id: team.id })} />
         )}
       />
       {adding && <TeamSheet onClose={() => setAdding(false)} />}

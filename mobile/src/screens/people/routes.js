@@ -1,8 +1,19 @@
-import { ADMINS } from '@punchline/rules/schemas/people';
+import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
 import InviteScreen from './InviteScreen.js';
+import PeopleScreen from './PeopleScreen.js';
+import PersonScreen from './PersonScreen.js';
+import TeamScreen from './TeamScreen.js';
 import TeamsScreen from './TeamsScreen.js';
 
 export const peopleRoutes = [
+  {
+    name: 'People',
+    path: 'people',
+    component: PeopleScreen,
+    roles: MANAGERS,
+    menu: { section: 'people', icon: 'id-card-outline', label: 'people:list.title' },
+  },
+  { name: 'Person', path: 'people/:id', component: PersonScreen, roles: MANAGERS },
   {
     name: 'Teams',
     path: 'teams',
@@ -10,6 +21,7 @@ export const peopleRoutes = [
     roles: ADMINS,
     menu: { section: 'people', icon: 'git-network-outline', label: 'people:teams.title' },
   },
+  { name: 'Team', path: 'teams/:id', component: TeamScreen, roles: ADMINS },
   {
     name: 'Invite',
     path: 'invite',

@@ -1,1 +1,19 @@
-export const profileRoutes = [];
+import DeleteAccountScreen from './DeleteAccountScreen.js';
+import LanguageScreen from './LanguageScreen.js';
+import ProfileScreen from './ProfileScreen.js';
+
+export const profileRoutes = [
+  {
+    name: 'Profile',
+    path: 'account',
+    component: ProfileScreen,
+    menu: { section: 'general', icon: 'person-circle-outline', label: 'accounts:profile.title' },
+  },
+  {
+    name: 'Language',
+    path: 'language',
+    component: LanguageScreen,
+    menu: { section: 'general', icon: 'language-outline', label: 'accounts:language.title' },
+  },
+  { name: 'DeleteAccount', path: 'account/delete', component: DeleteAccountScreen },
+];

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useUpdatePerson } from '../../api/people.js';
+import { useConfirm } from '../../store/ConfirmContext.js';
+import Button from '../ui/Button.js';
+import { showToast } from '../ui/toast.js';
+import { useOpenLeadsOf } from './useOpenLeadsOf.js';
+
+export default function ActivationButton({ person }) {
+  const { t } = useTranslation('people');
+  const confirm = useConfirm();
+  const openLeadsOf = useOpenLeadsOf();
+  const { id, name, active, leadCount } = person;
+  const update = useUpdatePerson({
+    onSuccess(saved) {
+      if (!saved.active && saved.leadCount > 0) openLeadsOf(saved);
+      else
+        showToast({
+          message: t(saved.active ? 'activation.reactivated' : 'activation.deactivated', { name }),
+        });
+    },
+  });
+
+  async function toggle() {
+    const question = {
+      title: t('activation.question', { name }),
+      message: t(leadCount > 0 ? 'activation.messageWithLeads' : 'activation.message'),
+      confirmLabel: t('activation.deactivate'),
+    };
+    if (!active || (await confirm(question))) update.mutate({ id, active: !active });
+  }
+
+  return (
+    <Button
+      variant="soft"
+      tone={active ? 'danger' : 'primary'}
+      icon={active ? 'person-remove-outline' : 'refresh'}
+      label={t(active ? 'activation.deactivate' : 'activation.reactivate')}
+      busy={update.isPending}
+      onPress={toggle}
+    />
+  );
+}

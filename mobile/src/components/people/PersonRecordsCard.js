@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ListCard from '../ui/ListCard.js';
+import ListRow from '../ui/ListRow.js';
+import { useOpenLeadsOf } from './useOpenLeadsOf.js';
+
+export default function PersonRecordsCard({ person }) {
+  const { t } = useTranslation('people');
+  const navigation = useNavigation();
+  const openLeadsOf = useOpenLeadsOf();
+  const open = (screen) => () => navigation.navigate(screen, { userId: person.id });
+  const mustReassign = !person.active && person.leadCount > 0;
+  return (
+    <ListCard>
+      <ListRow
+        icon={mustReassign ? 'swap-horizontal' : 'people-outline'}
+        tone={mustReassign ? 'warning' : 'primary'}
+        title={t(mustReassign ? 'person.reassign' : 'common:tabs.Leads')}
+        detail={t('person.leadCount', { count: person.leadCount })}
+        onPress={() => openLeadsOf(person)}
+      />
+      <ListRow
+        icon="calendar-outline"
+        title={t('common:tabs.Attendance')}
+        onPress={open('PersonAttendance')}
+      />
+      <ListRow
+        icon="airplane-outline"
+        title={t('person.leaveBalance')}
+        onPress={open('LeaveBalance')}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,33 @@
+import { ROLES } from '@punchline/rules/schemas/people';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useTeams } from '../../api/people.js';
+import ChoiceChips from '../ui/ChoiceChips.js';
+import Field from '../ui/Field.js';
+import SelectField from '../ui/SelectField.js';
+
+/** A form's `role` and `teamId`. */
+export default function PlaceFields({ teamName }) {
+  const { t } = useTranslation('people');
+  const role = useWatch({ name: 'role' });
+  const roles = ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }));
+  const teams = (useTeams().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <>
+      <Field
+        name="role"
+        as={ChoiceChips}
+        label={t('role')}
+        hint={t(`roleHints.${role}`)}
+        options={roles}
+      />
+      <Field
+        name="teamId"
+        as={SelectField}
+        label={t('team')}
+        options={[{ value: null, label: t('noTeam') }, ...teams]}
+        fallback={teamName}
+      />
+    </>
+  );
+}

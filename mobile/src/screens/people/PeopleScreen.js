@@ -1,0 +1,56 @@
+import { searchPeople } from '@punchline/rules/people';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePeople } from '../../api/people.js';
+import PersonRow from '../../components/people/PersonRow.js';
+import Card from '../../components/ui/Card.js';
+import EmptyState from '../../components/ui/EmptyState.js';
+import IconButton from '../../components/ui/IconButton.js';
+import PagedList from '../../components/ui/PagedList.js';
+import Screen from '../../components/ui/Screen.js';
+import SearchField from '../../components/ui/SearchField.js';
+import Text from '../../components/ui/Text.js';
+import { useSession } from '../../store/SessionContext.js';
+
+export default function PeopleScreen({ navigation }) {
+  const { t } = useTranslation('people');
+  const { isAdmin } = useSession();
+  const people = usePeople();
+  const [search, setSearch] = useState('');
+  const found = searchPeople(people.data ?? [], search);
+  const active = found.filter((person) => person.active);
+  const deactivated = found.filter((person) => !person.active);
+  const invite = () => navigation.navigate('Invite');
+  return (
+    <Screen
+      title={t('list.title')}
+      scroll={false}
+      actions={
+        isAdmin && (
+          <IconButton icon="person-add-outline" label={t('invite.title')} onPress={invite} />
+        )
+      }
+      toolbar={<SearchField label={t('list.search')} value={search} onChange={setSearch} />}
+    >
+      <PagedList
+        query={people}
+        items={[...active, ...deactivated]}
+        header={
+          active.length > 0 ? (
+            <Text variant="label" color="muted">
+              {t('list.active', { count: active.length })}
+            </Text>
+          ) : null
+        }
+        empty={
+          <EmptyState icon="search" title={t('list.noMatch')} message={t('list.noMatchMessage')} />
+        }
+        renderItem={(person) => (
+          <Card flush>
+            <PersonRow person={person} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
