@@ -5,6 +5,7 @@ import {
   sumDays,
   yearOf,
 } from '@punchline/rules/leave/balance';
+import { daysBetween } from '@punchline/rules/time';
 import { loadCalendar } from '../calendar/calendar.js';
 import { findUser } from '../users/queries.js';
 import {
@@ -15,22 +16,37 @@ import {
 } from './balanceQueries.js';
 import { bookedBetween, lastBookedYear } from './queries.js';
 
+const isCharged = (day) => day.isWorkday && !day.hasLeft;
+
 /**
  * An organisation's leave, counted against each person's working calendar. No count is stored, so
  * a new holiday or schedule recounts the leave that covers it.
  */
 export function openLedger(db, orgId, now) {
   const calendar = loadCalendar(db, orgId, now);
-  const isCharged = ({ userId, date }) => calendar.daysOf(userId, date, date)[0].isWorkday;
-  const bookedWorkdays = (userIds, from, to) =>
-    bookedBetween(db, userIds, from, to).filter(isCharged);
 
-  const annualDays = (userId, year, status) =>
-    countDays(
-      bookedBetween(db, [userId], `${year}-01-01`, `${year}-12-31`).filter(
-        (day) => day.type === 'annual' && day.status === status && isCharged(day),
-      ),
+  /** Keeps the `{ userId, date }` rows, which come in order of date, that fall on working days. */
+  function onWorkdays(rows) {
+    if (rows.length === 0) return rows;
+    const from = rows[0].date;
+    const userIds = [...new Set(rows.map(({ userId }) => userId))];
+    const lists = calendar.daysOfMany(userIds, from, rows.at(-1).date);
+    const daysOf = new Map(userIds.map((userId, index) => [userId, lists[index]]));
+    return rows.filter(({ userId, date }) =>
+      isCharged(daysOf.get(userId)[daysBetween(from, date)]),
     );
+  }
+
+  // Counted request by request, which spares working out the months between them.
+  function annualDays(userId, year, status) {
+    const booked = bookedBetween(db, [userId], `${year}-01-01`, `${year}-12-31`).filter(
+      (day) => day.type === 'annual' && day.status === status,
+    );
+    const requestIds = [...new Set(booked.map(({ requestId }) => requestId))];
+    return countDays(
+      requestIds.flatMap((id) => onWorkdays(booked.filter(({ requestId }) => requestId === id))),
+    );
+  }
 
   const accountOf = (userId) => ({
     joinedOn: calendar.wallClock(Date.parse(findUser(db, userId).joinedAt)).date,
@@ -43,12 +59,12 @@ export function openLedger(db, orgId, now) {
   });
 
   return {
-    thisYear: yearOf(calendar.wallClock(now).date),
+    thisYear: yearOf(calendar.today()),
     /** The pending and approved leave that falls on these people's working days. */
-    bookedWorkdays,
+    bookedWorkdays: (userIds, from, to) => onWorkdays(bookedBetween(db, userIds, from, to)),
     /** Those of a request's `dates` that it is charged for, as `{ date, portion }`. */
     chargesOf: ({ userId, halfDay }, dates) =>
-      dates.map((date) => ({ userId, date, portion: halfDay ? 0.5 : 1 })).filter(isCharged),
+      onWorkdays(dates.map((date) => ({ userId, date, portion: halfDay ? 0.5 : 1 }))),
     balanceOf: (userId, year) => ({
       ...balanceOf(accountOf(userId), year),
       pending: annualDays(userId, year, 'pending'),

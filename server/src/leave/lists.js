@@ -1,15 +1,10 @@
-import { NEWEST, pageOfAll, positionOf, toPage } from '../http/paging.js';
+import { NEWEST, positionOf, toPage } from '../http/paging.js';
 import { peopleInScope, requireInScope, seesEveryone } from '../scope.js';
 import { presenterFor } from './present.js';
-import { closedGuestRequestIds, pendingRequests, requestsBefore } from './queries.js';
-import { audienceOf, requireRequest } from './reviewers.js';
+import { closedGuestRequestIds, requestsBefore } from './queries.js';
+import { awaitingReviewBy, requireRequest } from './reviewers.js';
 
 const LATEST = ['9999-12-31', NEWEST];
-
-const awaitingReviewBy = (db, actor) =>
-  pendingRequests(db, actor.orgId).filter((request) =>
-    audienceOf(db, request).reviewers.includes(actor.id),
-  );
 
 function whoseRequests(db, actor, userId) {
   if (userId) {
@@ -34,12 +29,6 @@ export function listRequests(context, actor, { userId, status, year, limit, curs
   return toPage(requestsBefore(context.db, filters, positionOf(cursor, LATEST), limit + 1), {
     limit,
     keyOf: ({ start, seq }) => [start, seq],
-    present: presenterFor(context, actor),
+    present: presenterFor(context, actor, { brief: true }),
   });
-}
-
-export function listApprovals(context, actor, query) {
-  const waiting = awaitingReviewBy(context.db, actor);
-  const { items, nextCursor } = pageOfAll(waiting, query);
-  return { items: items.map(presenterFor(context, actor)), nextCursor, total: waiting.length };
 }

@@ -33,8 +33,11 @@ function othersOff(ledger, userIds, request, charges) {
   return { count: people.size, people: ordered.slice(0, MOST_OTHERS_NAMED) };
 }
 
-/** Gives the function that turns a stored request into what `actor` may read of it. */
-export function presenterFor(context, actor) {
+/**
+ * Gives the function that turns a stored request into what `actor` may read of it. A `brief` one
+ * leaves out the facts for review, which are slow to gather.
+ */
+export function presenterFor(context, actor, { brief } = {}) {
   const { db } = context;
   const ledger = ledgerFor(context, actor);
   let scope;
@@ -74,7 +77,7 @@ export function presenterFor(context, actor) {
       })),
       hasNoReviewer: status === 'pending' && audience.reviewers.length === 0,
       canReview,
-      ...(canReview && factsForReview(request, charges, audience)),
+      ...(canReview && !brief && factsForReview(request, charges, audience)),
     };
   };
 }

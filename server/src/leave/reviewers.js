@@ -1,7 +1,7 @@
 import { notFound, orNotFound } from '../http/errors.js';
 import { viewersOf } from '../scope.js';
 import { activeAdminIds, findUser } from '../users/queries.js';
-import { activeSupervisorIds, findRequest } from './queries.js';
+import { activeSupervisorIds, findRequest, pendingRequests } from './queries.js';
 
 /**
  * The ids of a request's `reviewers` and `viewers`. `guests` are the Supervisors that an only
@@ -27,3 +27,8 @@ export function requireRequest(db, actor, id) {
   if (!audienceOf(db, request).viewers.includes(actor.id)) throw notFound();
   return request;
 }
+
+export const awaitingReviewBy = (db, actor) =>
+  pendingRequests(db, actor.orgId).filter((request) =>
+    audienceOf(db, request).reviewers.includes(actor.id),
+  );

@@ -15,9 +15,10 @@ import {
 import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
 import { createdOnce } from '../http/replies.js';
 import { adjustBalance, readBalance, setAllowance } from './allowances.js';
+import { listApprovals } from './approvalsReport.js';
 import calendarReport from './calendarReport.js';
 import { approveRequest, cancelRequest, rejectRequest, revokeLeave } from './decisions.js';
-import { listApprovals, listRequests, readRequest } from './lists.js';
+import { listRequests, readRequest } from './lists.js';
 import { changePolicy, readPolicy } from './policy.js';
 import { previewRequest, requestLeave } from './service.js';
 

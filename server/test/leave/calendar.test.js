@@ -68,7 +68,7 @@ test('each change to a balance or the policy is in the audit log', async (t) => 
   });
   await admin.patch('/leave-policy', { carryOverCap: 5 });
 
-  const { items } = await admin.get('/audit');
+  const { items } = await admin.get('/audit-log');
   assert.deepEqual(
     items
       .slice(0, 5)

@@ -1,1 +1,35 @@
-export const leaveRoutes = [];
+import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
+import LeaveBalanceScreen from './LeaveBalanceScreen.js';
+import LeaveDetailScreen from './LeaveDetailScreen.js';
+import LeavePolicyScreen from './LeavePolicyScreen.js';
+import LeaveRequestScreen from './LeaveRequestScreen.js';
+import LeaveScreen from './LeaveScreen.js';
+import WhoIsOutScreen from './WhoIsOutScreen.js';
+
+const listed = (icon, label) => ({ section: 'attendance', icon, label });
+
+export const leaveRoutes = [
+  {
+    name: 'Leave',
+    path: 'leave',
+    component: LeaveScreen,
+    menu: listed('sunny-outline', 'leave:title'),
+  },
+  { name: 'LeaveRequest', path: 'leave-request', component: LeaveRequestScreen },
+  { name: 'LeaveDetail', path: 'leave/:id', component: LeaveDetailScreen },
+  { name: 'LeaveBalance', path: 'leave-balance', component: LeaveBalanceScreen },
+  {
+    name: 'WhoIsOut',
+    path: 'who-is-out',
+    component: WhoIsOutScreen,
+    roles: MANAGERS,
+    menu: listed('calendar-outline', 'leave:out.title'),
+  },
+  {
+    name: 'LeavePolicy',
+    path: 'leave-policy',
+    component: LeavePolicyScreen,
+    roles: ADMINS,
+    menu: listed('options-outline', 'leave:policy.title'),
+  },
+];

@@ -1,0 +1,38 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import DateField from '../ui/DateField.js';
+import Field from '../ui/Field.js';
+
+/** A form's `start` and `end`, kept in order: moving one past the other takes the other along. */
+export default function DateSpanFields({ min, max, onChange }) {
+  const { t } = useTranslation('leave');
+  const { setValue } = useFormContext();
+  const [start, end] = useWatch({ name: ['start', 'end'] });
+
+  function setSpan(span) {
+    setValue('start', span.start, { shouldDirty: true });
+    setValue('end', span.end, { shouldDirty: true, shouldValidate: true });
+    onChange?.(span);
+  }
+
+  return (
+    <>
+      <Field
+        name="start"
+        as={DateField}
+        label={t('fields.start')}
+        min={min}
+        max={max}
+        onChange={(date) => setSpan({ start: date, end: date > end || start === end ? date : end })}
+      />
+      <Field
+        name="end"
+        as={DateField}
+        label={t('fields.end')}
+        min={min}
+        max={max}
+        onChange={(date) => setSpan({ start: date < start ? date : start, end: date })}
+      />
+    </>
+  );
+}

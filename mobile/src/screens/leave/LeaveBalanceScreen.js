@@ -1,0 +1,42 @@
+import { yearOf } from '@punchline/rules/leave/balance';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeaveBalance } from '../../api/leave.js';
+import BalanceActions from '../../components/leave/BalanceActions.js';
+import BalanceSumCard from '../../components/leave/BalanceSumCard.js';
+import BalanceTiles from '../../components/leave/BalanceTiles.js';
+import YearOfLeaveCard from '../../components/leave/YearOfLeaveCard.js';
+import Card from '../../components/ui/Card.js';
+import QueryState from '../../components/ui/QueryState.js';
+import Screen from '../../components/ui/Screen.js';
+import Stepper from '../../components/ui/Stepper.js';
+import Text from '../../components/ui/Text.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useSession } from '../../store/SessionContext.js';
+
+export default function LeaveBalanceScreen({ route }) {
+  const { t } = useTranslation('leave');
+  const { user, isAdmin } = useSession();
+  const userId = route.params?.userId ?? user.id;
+  const [year, setYear] = useState(yearOf(useFormat().today()));
+  return (
+    <Screen
+      title={t('balance.title')}
+      toolbar={<Stepper label={String(year)} onStep={(step) => setYear(year + step)} />}
+    >
+      <QueryState query={useLeaveBalance({ userId, year })}>
+        {(balance) => (
+          <>
+            <Card>
+              <Text variant="heading">{balance.userName}</Text>
+              <BalanceTiles balance={balance} />
+            </Card>
+            <BalanceSumCard balance={balance} />
+            {isAdmin && <BalanceActions balance={balance} />}
+            <YearOfLeaveCard userId={userId} year={year} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

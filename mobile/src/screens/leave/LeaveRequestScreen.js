@@ -1,0 +1,52 @@
+import { LEAVE_TYPES, leaveRequestSchema } from '@punchline/rules/schemas/leave';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { useRequestLeave } from '../../api/leave.js';
+import DateSpanFields from '../../components/leave/DateSpanFields.js';
+import RequestCostCard from '../../components/leave/RequestCostCard.js';
+import { TYPE_ICONS } from '../../components/leave/looks.js';
+import ChoiceChips from '../../components/ui/ChoiceChips.js';
+import Field from '../../components/ui/Field.js';
+import FormScreen from '../../components/ui/FormScreen.js';
+import SwitchField from '../../components/ui/SwitchField.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+
+export default function LeaveRequestScreen({ navigation }) {
+  const { t } = useTranslation('leave');
+  const today = useFormat().today();
+  const form = useSchemaForm(leaveRequestSchema, {
+    type: 'annual',
+    start: today,
+    end: today,
+    halfDay: false,
+    reason: '',
+    clientId: uuid(),
+  });
+  const send = useRequestLeave({ form });
+  const { type, start, end, halfDay } = useWatch({ control: form.control });
+  const request = { type, start, end, halfDay };
+  const types = LEAVE_TYPES.map((value) => ({
+    value,
+    icon: TYPE_ICONS[value],
+    label: t(`shortTypes.${value}`),
+  }));
+  return (
+    <FormScreen
+      title={t('request.title')}
+      form={form}
+      write={send}
+      submitLabel={t('request.submit')}
+      onSaved={({ id }) => navigation.replace('LeaveDetail', { id })}
+    >
+      <Field name="type" as={ChoiceChips} label={t('fields.type')} options={types} />
+      <DateSpanFields
+        onChange={(span) => span.start !== span.end && form.setValue('halfDay', false)}
+      />
+      {start === end && <Field name="halfDay" as={SwitchField} label={t('fields.halfDay')} />}
+      {leaveRequestSchema.safeParse(request).success && <RequestCostCard request={request} />}
+      <Field name="reason" label={t('fields.reason')} hint={t('request.reasonHint')} multiline />
+    </FormScreen>
+  );
+}
