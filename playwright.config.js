@@ -1,16 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-function findChromium() {
-  const found = process.env.PATH.split(path.delimiter)
-    .flatMap((folder) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(folder, name)),
-    )
-    .find(existsSync);
-  if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
-  return found;
-}
+import { launchOptions } from '@punchline/dev/testing/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,9 +11,6 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: ['--disable-gpu'],
-    },
+    launchOptions: launchOptions(),
   },
 });

@@ -1,38 +1,15 @@
-import { once } from 'node:events';
 import { test as base, expect } from '@playwright/test';
-import { projectPath } from '@punchline/dev/expo.js';
 import { startMailCatcher } from '@punchline/dev/server/mailCatcher.js';
 import { startMemoryServer } from '@punchline/dev/server/memoryServer.js';
+import { PHONE, savedState, serveWebBuild } from '@punchline/dev/testing/browser.js';
 import { staffCompany } from '@punchline/dev/testing/company.js';
-import { SESSION_KEY, TOKEN_KEY } from '@punchline/mobile/src/store/savedSession.js';
-import express from 'express';
-
-// The phone is in another zone than the company, as it may well be.
-const PHONE = {
-  viewport: { width: 390, height: 844 },
-  locale: 'en-US',
-  timezoneId: 'America/Denver',
-  reducedMotion: 'reduce',
-};
-
-function savedState(origin, serverUrl, { token, user, organisation } = {}) {
-  const localStorage = [
-    { name: SESSION_KEY, value: JSON.stringify({ serverUrl, user, organisation }) },
-  ];
-  if (token) localStorage.push({ name: TOKEN_KEY, value: token });
-  return { cookies: [], origins: [{ origin, localStorage }] };
-}
 
 export const test = base.extend({
   appUrl: [
     async ({}, provide) => {
-      const root = projectPath('dev/dist');
-      const site = express()
-        .use(express.static(root), (request, response) => response.sendFile('index.html', { root }))
-        .listen(0, '127.0.0.1');
-      await once(site, 'listening');
-      await provide(`http://127.0.0.1:${site.address().port}`);
-      site.close();
+      const site = await serveWebBuild();
+      await provide(site.url);
+      site.stop();
     },
     { scope: 'worker' },
   ],

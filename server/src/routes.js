@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { announcementRoutes } from './announcements/routes.js';
 import { attendanceRoutes } from './attendance/routes.js';
 import { auditRoutes } from './audit/routes.js';
+import { backupRoutes } from './backups/routes.js';
 import { clockRoutes } from './clock/routes.js';
 import { correctionRoutes } from './corrections/routes.js';
 import { healthRoutes } from './health/routes.js';
@@ -28,6 +29,7 @@ export const routes = [
   ...announcementRoutes,
   ...attendanceRoutes,
   ...auditRoutes,
+  ...backupRoutes,
   ...clockRoutes,
   ...correctionRoutes,
   ...healthRoutes,

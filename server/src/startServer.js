@@ -7,12 +7,12 @@ import { createMailer } from './mail/mailer.js';
 import { createWorkerRunner } from './reports/runners.js';
 
 /** Runs the server on its real parts: a database file, the system clock, SMTP and a worker. */
-export async function startServer(settings) {
+export async function startServer(settings, clock = Date.now) {
   const releaseDatabase = claimDatabase(settings.databasePath);
   const db = await openDatabase(settings);
   const mailer = createMailer(settings);
   const reports = createWorkerRunner(settings.databasePath);
-  const server = createServer({ db, clock: Date.now, mailer, reports, settings });
+  const server = createServer({ db, clock, mailer, reports, settings });
   const url = await server.listen();
   const hourlyWork = startHourlyWork(server.context, [backUpIfDue, clearOldRecords]);
   return {

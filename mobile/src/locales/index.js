@@ -6,6 +6,7 @@ import accounts from './accounts/index.js';
 import announcements from './announcements/index.js';
 import attendance from './attendance/index.js';
 import audit from './audit/index.js';
+import backups from './backups/index.js';
 import clock from './clock/index.js';
 import common from './common/index.js';
 import corrections from './corrections/index.js';
@@ -29,6 +30,7 @@ const namespaces = {
   announcements,
   attendance,
   audit,
+  backups,
   clock,
   common,
   corrections,

@@ -1,6 +1,7 @@
 import { announcementRoutes } from '../screens/announcements/routes.js';
 import { attendanceRoutes } from '../screens/attendance/routes.js';
 import { auditRoutes } from '../screens/audit/routes.js';
+import { backupRoutes } from '../screens/backups/routes.js';
 import { clockRoutes } from '../screens/clock/routes.js';
 import { importRoutes } from '../screens/imports/routes.js';
 import { leadReportRoutes } from '../screens/leadReports/routes.js';
@@ -36,6 +37,7 @@ export const stackRoutes = [
   ...scheduleRoutes,
   ...organisationRoutes,
   ...auditRoutes,
+  ...backupRoutes,
 ];
 
 export const routesFor = (user, routes) =>

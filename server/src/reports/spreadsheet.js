@@ -3,9 +3,9 @@ import { stringify } from 'csv-stringify/sync';
 
 const WIDEST_COLUMN = 40;
 
-const toCsv = ([{ rows }]) =>
+export const toCsv = (rows, { bom = true } = {}) =>
   stringify(rows, {
-    bom: true,
+    bom,
     escape_formulas: true,
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
@@ -32,4 +32,4 @@ async function toXlsx(sheets) {
 
 /** The file's content. A CSV holds the first sheet alone. In both, text never becomes a formula. */
 export const toSpreadsheet = (format, sheets) =>
-  format === 'xlsx' ? toXlsx(sheets) : toCsv(sheets);
+  format === 'xlsx' ? toXlsx(sheets) : toCsv(sheets[0].rows);
