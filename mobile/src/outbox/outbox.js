@@ -47,11 +47,12 @@ export function createOutbox({ storage, accountKey }) {
     if (!line) return;
     try {
       const answer = await line.api.request({ method: entry.method, url: entry.path, data });
-      await line?.onSent(entry, answer.data);
+      await line?.onAnswer(entry, answer.data);
       if (line) await discard(entry.id);
     } catch (error) {
       if (line && !mayYetSucceed(error)) {
         await amend(entry.id, { state: 'refused', error: refusalOf(error) });
+        await line?.onAnswer(entry);
       }
     }
   }
@@ -87,7 +88,10 @@ export function createOutbox({ storage, accountKey }) {
       return () => listeners.delete(listener);
     },
 
-    /** Sends through `{ api, onSent(entry, answer), onUnsaved() }` until the result is called. */
+    /**
+     * Sends through `api` until the result is called. `onAnswer(entry, record)` hears of each write
+     * that was stored or, with no record, refused, and `onUnsaved()` of a fault in the storage.
+     */
     connect(newLine) {
       line = newLine;
       return () => {

@@ -2,9 +2,11 @@ import { SECOND } from '@punchline/rules/time';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { rememberEvent } from '../api/clock.js';
 import { refreshQueries } from '../api/queryClient.js';
 import { showToast } from '../components/ui/toast.js';
 import { useOnResume } from '../hooks/useOnResume.js';
+import { CLOCK_LANE } from '../outbox/clockTap.js';
 import { createOutbox } from '../outbox/outbox.js';
 import { useServices } from './ServicesContext.js';
 import { useSession } from './SessionContext.js';
@@ -23,7 +25,8 @@ export function OutboxProvider({ children }) {
     const disconnect = outbox.connect({
       api,
       onUnsaved: () => showToast({ message: t('unsaved'), tone: 'danger' }),
-      onSent(entry) {
+      async onAnswer(entry, record) {
+        if (record && entry.lane === CLOCK_LANE) await rememberEvent(queryClient, record);
         refreshQueries(queryClient, entry.changes);
       },
     });

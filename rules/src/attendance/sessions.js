@@ -23,7 +23,8 @@ export function pairEvents(calendarDays, events) {
       openedOn = current;
       days[current].sessions.push(open);
     } else {
-      if (isOpenToday || event.confirmed) open.out = event;
+      const isInTime = isOpenToday || event.at < calendarDays[openedOn].outCountsUntil;
+      if (isInTime || event.confirmed) open.out = event;
       else days[openedOn].flagged.push({ event, cause: 'after_day_end' });
       open = null;
     }

@@ -1,11 +1,32 @@
 import { sql } from '../db/sql.js';
 
+const UNLESS_GIVEN = {
+  lat: null,
+  lng: null,
+  accuracy: null,
+  workplace: null,
+  metresAway: null,
+  held: null,
+};
+
 export const insertEvent = (db, event) =>
   sql(
     db,
-    `INSERT INTO clockEvents (id, userId, type, at, clientId, source, receivedAt)
-     VALUES (@id, @userId, @type, @at, @clientId, @source, @receivedAt) RETURNING *`,
-  ).get(event);
+    `INSERT INTO clockEvents
+       (id, userId, type, at, clientId, source, receivedAt,
+        lat, lng, accuracy, workplace, metresAway, held)
+     VALUES (@id, @userId, @type, @at, @clientId, @source, @receivedAt,
+        @lat, @lng, @accuracy, @workplace, @metresAway, @held)`,
+  ).run({ ...UNLESS_GIVEN, ...event });
+
+export const updateEvent = (db, event) =>
+  sql(
+    db,
+    `UPDATE clockEvents SET type = @type, at = @at, held = @held, confirmed = @confirmed,
+       voided = @voided WHERE id = @id`,
+  ).run(event);
+
+export const findEvent = (db, id) => sql(db, 'SELECT * FROM clockEvents WHERE id = ?').get(id);
 
 export const findEventByClientId = (db, userId, clientId) =>
   sql(db, 'SELECT * FROM clockEvents WHERE userId = ? AND clientId = ?').get(userId, clientId);
@@ -15,3 +36,10 @@ export const eventsBetween = (db, userId, from, until) =>
     db,
     'SELECT * FROM clockEvents WHERE userId = ? AND at >= ? AND at < ? AND voided = 0 ORDER BY at',
   ).all(userId, from, until);
+
+export const eventsBefore = (db, { userId, since, position: [at, id], count }) =>
+  sql(
+    db,
+    `SELECT * FROM clockEvents WHERE userId = ? AND at >= ? AND (at, id) < (?, ?) AND voided = 0
+     ORDER BY at DESC, id DESC LIMIT ?`,
+  ).all(userId, since, at, id, count);

@@ -1,40 +1,54 @@
+import { SECOND } from '@punchline/rules/time';
 import { useTranslation } from 'react-i18next';
-import { v4 as uuid } from 'uuid';
-import { useClock, useClockTap } from '../../api/clock.js';
+import { useClockState } from '../../hooks/useClockState.js';
+import { useClockTap } from '../../hooks/useClockTap.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import DayStatusChip from '../attendance/DayStatusChip.js';
-import Button from '../ui/Button.js';
 import HeroCard from '../ui/HeroCard.js';
 import QueryState from '../ui/QueryState.js';
 import Row from '../ui/Row.js';
+import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
+import ClockButton from './ClockButton.js';
+import ClockFace from './ClockFace.js';
+import DayToFixCard from './DayToFixCard.js';
+import TodaySessions from './TodaySessions.js';
+import UnsentTaps from './UnsentTaps.js';
 
 export default function ClockCard() {
   const { t } = useTranslation('clock');
   const format = useFormat();
-  const clock = useClock();
+  const clock = useClockState(SECOND);
   const tap = useClockTap();
   return (
-    <QueryState query={clock} rows={1}>
-      {({ date, status, clockedIn, sessions }) => (
-        <HeroCard>
-          <Row spread>
-            <Text variant="strong" color="onBrandMuted">
-              {format.day(date, 'long')}
-            </Text>
-            <DayStatusChip status={status} />
-          </Row>
-          <Text variant="figure" color="onBrand">
-            {clockedIn ? t('inSince', { time: format.time(sessions.at(-1).in.at) }) : t('notIn')}
-          </Text>
-          <Button
-            label={t(clockedIn ? 'clockOut' : 'clockIn')}
-            icon={clockedIn ? 'log-out-outline' : 'log-in-outline'}
-            tone={clockedIn ? 'danger' : 'success'}
-            busy={tap.isPending}
-            onPress={() => tap.mutate({ type: clockedIn ? 'out' : 'in', clientId: uuid() })}
-          />
-        </HeroCard>
+    <QueryState query={clock} rows={2}>
+      {({ today, now, leftOpenAt, dayToFix }) => (
+        <Stack gap="md">
+          <HeroCard>
+            <Row spread wrap>
+              <Text variant="strong" color="onBrandMuted">
+                {format.day(today.date, 'long')}
+              </Text>
+              {/* Someone who is about to clock in is not absent. */}
+              {today.status !== 'absent' && <DayStatusChip status={today.status} />}
+            </Row>
+            <ClockFace today={today} now={now} />
+            {leftOpenAt ? (
+              <Stack gap="md">
+                <Text color="onBrand" centered>
+                  {t('leftOpen.question', { time: format.dateTime(leftOpenAt) })}
+                </Text>
+                <ClockButton type="out" label={t('leftOpen.finish')} onTap={tap} />
+                <ClockButton type="in" label={t('leftOpen.start')} onTap={tap} />
+              </Stack>
+            ) : (
+              <ClockButton type={today.clockedIn ? 'out' : 'in'} onTap={tap} />
+            )}
+            <TodaySessions today={today} />
+          </HeroCard>
+          <UnsentTaps state="refused" />
+          {dayToFix && !leftOpenAt && <DayToFixCard day={dayToFix} />}
+        </Stack>
       )}
     </QueryState>
   );

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import ListCard from '../ui/ListCard.js';
+import ListRow from '../ui/ListRow.js';
+import Section from '../ui/Section.js';
+import Text from '../ui/Text.js';
+import EventRow from './EventRow.js';
+
+export default function DaySessions({ day, onCorrect }) {
+  const { t } = useTranslation('clock');
+  return (
+    <Section title={t('day.sessions')}>
+      {day.sessions.length === 0 && <Text color="muted">{t('day.noSessions')}</Text>}
+      {day.sessions.map((pair) => (
+        <ListCard key={pair.in.id}>
+          <EventRow event={pair.in} onCorrect={onCorrect} />
+          {pair.out && <EventRow event={pair.out} onCorrect={onCorrect} />}
+          {!pair.out && day.clockedIn && <ListRow icon="time-outline" title={t('day.stillIn')} />}
+          {!pair.out && day.missingClockOut && (
+            <ListRow
+              icon="alert-circle-outline"
+              tone="warning"
+              title={t('causes.missing_clock_out')}
+              detail={t('day.countsNothing')}
+              onPress={onCorrect && (() => onCorrect({ openedBy: pair.in }))}
+            />
+          )}
+        </ListCard>
+      ))}
+    </Section>
+  );
+}

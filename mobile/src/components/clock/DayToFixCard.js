@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import Card from '../ui/Card.js';
+import ListRow from '../ui/ListRow.js';
+
+export default function DayToFixCard({ day: { date, flagged } }) {
+  const navigation = useNavigation();
+  const { t } = useTranslation('clock');
+  const format = useFormat();
+  return (
+    <Card flush>
+      <ListRow
+        icon="alert-circle-outline"
+        tone="warning"
+        title={t(flagged.length > 0 ? 'tapUnderReview' : 'causes.missing_clock_out')}
+        detail={format.nearDay(date)}
+        onPress={() => navigation.navigate('Day', { date })}
+      />
+    </Card>
+  );
+}

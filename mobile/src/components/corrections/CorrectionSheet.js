@@ -1,0 +1,71 @@
+import { correctionFormSchema } from '@punchline/rules/schemas/corrections';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { useSendCorrection } from '../../api/corrections.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSession } from '../../store/SessionContext.js';
+import EventRow from '../clock/EventRow.js';
+import Card from '../ui/Card.js';
+import ChoiceChips from '../ui/ChoiceChips.js';
+import FormSheet from '../ui/FormSheet.js';
+import { showToast } from '../ui/toast.js';
+import CorrectionFields from './CorrectionFields.js';
+import { actionsFor, bodyOf, draftOf } from './draft.js';
+
+/** An Admin corrects a day here, and anyone else asks for their own to be corrected. */
+export default function CorrectionSheet({ day, target, onClose }) {
+  const { t } = useTranslation('corrections');
+  const { isAdmin } = useSession();
+  const actions = actionsFor(target, isAdmin);
+  const [action, setAction] = useState(actions[0]);
+  const subject = { action, day, target, format: useFormat() };
+  const form = useSchemaForm(correctionFormSchema, {
+    ...draftOf(subject),
+    reason: '',
+    clientId: uuid(),
+  });
+  const send = useSendCorrection({
+    isAdmin,
+    form,
+    toBody: (values) => bodyOf(subject, values),
+    onSuccess() {
+      showToast({ message: t(isAdmin ? 'saved' : 'request.sent') });
+      onClose();
+    },
+  });
+
+  function chooseAction(chosen) {
+    setAction(chosen);
+    form.reset({ ...form.getValues(), ...draftOf({ ...subject, action: chosen }) });
+  }
+
+  const shownEvent = target.event ?? target.openedBy;
+  return (
+    <FormSheet
+      title={isAdmin ? day.name : t('request.ask')}
+      form={form}
+      write={send}
+      submitLabel={t(isAdmin ? 'save' : 'request.send')}
+      submitTone={action === 'void' ? 'danger' : 'primary'}
+      onClose={onClose}
+    >
+      {shownEvent && (
+        <Card flush>
+          <EventRow event={shownEvent} />
+        </Card>
+      )}
+      {actions.length > 1 && (
+        <ChoiceChips
+          label={t('action')}
+          options={actions.map((value) => ({ value, label: t(`actions.${value}`) }))}
+          value={action}
+          onChange={chooseAction}
+          hint={t(`hints.${action}`, { context: target.event.review })}
+        />
+      )}
+      <CorrectionFields action={action} canChooseType={!shownEvent || action === 'change'} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDecideRequest } from '../../api/corrections.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useSession } from '../../store/SessionContext.js';
+import Button from '../ui/Button.js';
+import Card from '../ui/Card.js';
+import Chip from '../ui/Chip.js';
+import ReviewButtons from '../ui/ReviewButtons.js';
+import Row from '../ui/Row.js';
+import Text from '../ui/Text.js';
+import { describeChange } from './describeChange.js';
+import PersonDayRow from './PersonDayRow.js';
+import RejectRequestSheet from './RejectRequestSheet.js';
+
+const TONES = { pending: 'info', approved: 'success', rejected: 'danger', cancelled: 'neutral' };
+
+export default function RequestCard({ request, withPerson }) {
+  const { t } = useTranslation('corrections');
+  const format = useFormat();
+  const { user } = useSession();
+  const [rejectedId, setRejectedId] = useState(null);
+  const { id, status, reviewerName, reviewNote } = request;
+  const approve = useDecideRequest(id, 'approve');
+  const cancel = useDecideRequest(id, 'cancel');
+  return (
+    <Card>
+      {withPerson && <PersonDayRow day={request} />}
+      <Row spread wrap>
+        <Text variant="strong">{describeChange(request, { t, format })}</Text>
+        <Chip tone={TONES[status]} label={t(`request.${status}`)} />
+      </Row>
+      <Text color="muted">{request.reason}</Text>
+      {reviewNote && <Text variant="caption">{`${reviewerName}: ${reviewNote}`}</Text>}
+      {request.canReview && (
+        <ReviewButtons
+          busy={approve.isPending}
+          onApprove={() => approve.mutate()}
+          onReject={() => setRejectedId(id)}
+        />
+      )}
+      {status === 'pending' && request.userId === user.id && (
+        <Button
+          variant="soft"
+          tone="neutral"
+          label={t('request.withdraw')}
+          busy={cancel.isPending}
+          onPress={() => cancel.mutate()}
+        />
+      )}
+      {rejectedId && <RejectRequestSheet id={rejectedId} onClose={() => setRejectedId(null)} />}
+    </Card>
+  );
+}

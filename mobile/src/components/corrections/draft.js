@@ -1,0 +1,46 @@
+// A correction's `target` is an `event` to put right, the clock-in that `openedBy` a session with
+// no end, or neither, to add a clock-in. Its `day` has the person and their shift.
+import { OPPOSITE_TYPE } from '@punchline/rules/attendance/taps';
+import { HOUR, toIso } from '@punchline/rules/time';
+
+const USUAL_SHIFT = 8 * HOUR;
+
+/** What can be done about the target, the likeliest first. */
+export function actionsFor({ event }, isAdmin) {
+  if (!event) return ['add'];
+  const adding = event.review === 'out_of_order' ? ['add'] : [];
+  if (!isAdmin) return [...adding, 'change'];
+  return [...adding, ...(event.review ? ['confirm'] : []), 'change', 'void'];
+}
+
+function likelyAddition(day, { event, openedBy }) {
+  const shiftStart = Date.parse(day.workStartsAt);
+  if (event) {
+    const hourBefore = Date.parse(event.at) - HOUR;
+    const at = event.type === 'out' ? Math.min(shiftStart, hourBefore) : hourBefore;
+    return { type: OPPOSITE_TYPE[event.type], at };
+  }
+  if (!openedBy) return { type: 'in', at: shiftStart };
+  const shiftEnd = day.workEndsAt ? Date.parse(day.workEndsAt) : shiftStart + USUAL_SHIFT;
+  return { type: 'out', at: Math.max(shiftEnd, Date.parse(openedBy.at) + HOUR) };
+}
+
+function onTheWall(instant, format) {
+  const { date, time } = format.wallClock(instant);
+  return `${date}T${time}`;
+}
+
+/** The `type` and `at` that the form starts from. */
+export function draftOf({ action, day, target, format }) {
+  const { type, at } = action === 'add' ? likelyAddition(day, target) : target.event;
+  return { type, at: onTheWall(at, format) };
+}
+
+export function bodyOf({ action, day, target: { event }, format }, { type, at, ...rest }) {
+  const instant = toIso(format.instantOf(...at.split('T')));
+  if (action === 'add') return { ...rest, userId: day.userId, type, at: instant };
+  if (action !== 'change') return { ...rest, eventId: event.id, [action]: true };
+  // A time that was left alone keeps its seconds.
+  const isSameTime = at === onTheWall(event.at, format);
+  return { ...rest, eventId: event.id, type, at: isSameTime ? event.at : instant };
+}

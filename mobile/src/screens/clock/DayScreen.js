@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDay } from '../../api/clock.js';
+import DayFlags from '../../components/clock/DayFlags.js';
+import DaySessions from '../../components/clock/DaySessions.js';
+import DaySummaryCard from '../../components/clock/DaySummaryCard.js';
+import UnsentTaps from '../../components/clock/UnsentTaps.js';
+import CorrectionSheet from '../../components/corrections/CorrectionSheet.js';
+import CorrectionTrail from '../../components/corrections/CorrectionTrail.js';
+import DayRequests from '../../components/corrections/DayRequests.js';
+import Banner from '../../components/ui/Banner.js';
+import Button from '../../components/ui/Button.js';
+import QueryState from '../../components/ui/QueryState.js';
+import Screen from '../../components/ui/Screen.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { useSession } from '../../store/SessionContext.js';
+
+export default function DayScreen({ route }) {
+  const { t } = useTranslation('corrections');
+  const format = useFormat();
+  const { user, isAdmin } = useSession();
+  const { date, userId = user.id } = route.params;
+  const query = useDay({ date, userId });
+  const [target, setTarget] = useState(null);
+  const day = query.data;
+  const isOwn = userId === user.id;
+  const onCorrect = day?.hasBegun && !day.locked && (isAdmin || isOwn) ? setTarget : undefined;
+  return (
+    <Screen
+      title={day ? format.day(day.date, 'long') : t('common:tabs.Attendance')}
+      footer={
+        onCorrect && (
+          <Button
+            icon={isAdmin ? 'add' : 'create-outline'}
+            label={t(isAdmin ? 'addTime' : 'request.ask')}
+            onPress={() => onCorrect({ openedBy: day.sessions.find((pair) => !pair.out)?.in })}
+          />
+        )
+      }
+    >
+      {isOwn && <UnsentTaps state="pending" />}
+      <QueryState query={query}>
+        {() => (
+          <>
+            <DaySummaryCard day={day} />
+            {day.locked && <Banner icon="lock-closed" message={t('locked')} />}
+            <DaySessions day={day} onCorrect={onCorrect} />
+            <DayFlags flagged={day.flagged} onCorrect={onCorrect} />
+            <DayRequests requests={day.requests} />
+            <CorrectionTrail corrections={day.corrections} />
+          </>
+        )}
+      </QueryState>
+      {target && <CorrectionSheet day={day} target={target} onClose={() => setTarget(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { DAY, HOUR, addDays } from '../time.js';
+import { buildDays } from './days.js';
+
+const ASK_ABOUT_YESTERDAY_FOR = 18 * HOUR;
+
+/** A phone that stays offline past the days it was given carries on with plain 24-hour ones. */
+function daysThrough(calendarDays, instant) {
+  const days = [...calendarDays];
+  while (days.at(-1).endsAt <= instant) {
+    const last = days.at(-1);
+    const span = { date: addDays(last.date, 1), startsAt: last.endsAt, endsAt: last.endsAt + DAY };
+    days.push({ ...last, ...span, isWorkday: false, isExpected: false, holiday: null });
+  }
+  return days;
+}
+
+function stillFinishable(yesterday, today, now) {
+  if (!yesterday?.missingClockOut || today.sessions.length > 0) return null;
+  if (yesterday.flagged.some(({ cause }) => cause === 'after_day_end')) return null;
+  const { at } = yesterday.sessions.at(-1).in;
+  return now - at < ASK_ABOUT_YESTERDAY_FOR ? at : null;
+}
+
+/**
+ * What the clock shows at an instant: `today`, the latest `dayToFix`, and `leftOpenAt`, the time of
+ * yesterday's open clock-in for as long as the person may still be finishing that day.
+ */
+export function clockStateAt({ calendarDays, events, leave }, now) {
+  const inOrder = [...events].sort((a, b) => a.at - b.at);
+  const known = daysThrough(calendarDays, Math.max(now, inOrder.at(-1)?.at ?? now));
+  const days = buildDays({ calendarDays: known, events: inOrder, leave, now }).map(
+    (day, index) => ({ ...known[index], ...day }),
+  );
+  const index = days.findIndex((day) => now < day.endsAt);
+  return {
+    today: days[index],
+    leftOpenAt: stillFinishable(days[index - 1], days[index], now),
+    // The first day is there only for the second to be paired by.
+    dayToFix: days.slice(1).findLast((day) => day.missingClockOut || day.flagged.length > 0),
+  };
+}

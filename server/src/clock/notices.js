@@ -1,0 +1,35 @@
+import { publish } from '../notifications/publish.js';
+import { viewersOf } from '../scope.js';
+import { activeAdminIds, activeSupervisorId } from '../users/queries.js';
+
+/** Refreshes every screen that shows the person's attendance. */
+export const publishAttendance = (context, actor, userId, notice) =>
+  publish(context, {
+    event: 'attendance.changed',
+    refId: userId,
+    actorId: actor.id,
+    viewers: viewersOf(context.db, userId),
+    notices: notice ? [{ kind: 'attendance', ...notice }] : [],
+  });
+
+function remarkOn(event, review) {
+  if (review) return 'review';
+  if (event.metresAway !== null) return 'away';
+  return event.source;
+}
+
+export function announceTap(context, actor, calendar, { event, days, place }) {
+  const { date, review } = place;
+  // The day has one notice, and a queued tap may arrive after the taps that followed it.
+  const lastSession = days.find((day) => day.date === date).sessions.at(-1);
+  const latest = review ? event : (lastSession.out ?? lastSession.in);
+  const { workplace, metresAway } = latest;
+  const { time } = calendar.wallClock(latest.at);
+  const supervisorId = activeSupervisorId(context.db, actor.teamId);
+  publishAttendance(context, actor, actor.id, {
+    to: supervisorId ? [supervisorId] : activeAdminIds(context.db, actor.orgId),
+    key: `clock:notices.${latest.type}.${remarkOn(latest, review)}`,
+    params: { name: actor.name, date, time, workplace, metresAway },
+    groupKey: `clock ${date} ${actor.id}`,
+  });
+}

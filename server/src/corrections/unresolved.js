@@ -1,0 +1,34 @@
+import { addDays } from '@punchline/rules/time';
+import { loadCalendar } from '../calendar/calendar.js';
+import { pairedDays } from '../clock/pairing.js';
+import { clearUnresolved, insertUnresolved, spansOfEvents } from './unresolvedQueries.js';
+
+export { unresolvedBetween } from './unresolvedQueries.js';
+
+function unresolvedOn({ date, endsAt, sessions, flagged }) {
+  const found = flagged.map(({ event, cause }) => ({ date, eventId: event.id, cause, dueAt: 0 }));
+  const last = sessions.at(-1);
+  // A clock-out that waits to be confirmed is the same matter as the session it would close.
+  if (last?.out === null && !flagged.some(({ cause }) => cause === 'after_day_end')) {
+    found.push({ date, eventId: last.in.id, cause: 'missing_clock_out', dueAt: endsAt });
+  }
+  return found;
+}
+
+/** Rewrites what is unresolved on a run of a person's paired days. */
+export function noteUnresolved(db, userId, days) {
+  clearUnresolved(db, userId, days[0].date, days.at(-1).date);
+  for (const item of days.flatMap(unresolvedOn)) insertUnresolved(db, { userId, ...item });
+}
+
+/** Pairs people's days afresh from a date on, after a change to where days begin and end. */
+export function recheckDays({ db, clock }, { orgId, userIds, from }) {
+  const calendar = loadCalendar(db, orgId, clock());
+  const since = calendar.startOf(addDays(from, -2));
+  for (const { userId, firstAt, lastAt } of spansOfEvents(db, orgId, since)) {
+    if (userIds && !userIds.includes(userId)) continue;
+    const first = addDays(calendar.dateOf(userId, firstAt), -2);
+    const last = addDays(calendar.dateOf(userId, lastAt), 2);
+    noteUnresolved(db, userId, pairedDays(db, calendar, userId, first, last));
+  }
+}

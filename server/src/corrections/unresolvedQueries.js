@@ -1,0 +1,44 @@
+import { sql } from '../db/sql.js';
+
+const DUE = `users JOIN unresolvedEvents ON userId = users.id WHERE orgId = @orgId AND dueAt <= @now`;
+const COLUMNS = 'eventId, userId, name, date, cause';
+
+export const clearUnresolved = (db, userId, from, to) =>
+  sql(db, 'DELETE FROM unresolvedEvents WHERE userId = ? AND date BETWEEN ? AND ?').run(
+    userId,
+    from,
+    to,
+  );
+
+export const insertUnresolved = (db, item) =>
+  sql(db, 'INSERT INTO unresolvedEvents VALUES (@userId, @date, @eventId, @cause, @dueAt)').run(
+    item,
+  );
+
+/** Missing clock-outs and events under review, both ends included, oldest first. */
+export const unresolvedBetween = (db, { orgId, from, to, now }) =>
+  sql(db, `SELECT ${COLUMNS} FROM ${DUE} AND date BETWEEN @from AND @to ORDER BY date, name`).all({
+    orgId,
+    from,
+    to,
+    now,
+  });
+
+export const unresolvedBefore = (db, { orgId, now, position: [date, eventId], count }) =>
+  sql(
+    db,
+    `SELECT ${COLUMNS} FROM ${DUE} AND (date, eventId) < (@date, @eventId)
+     ORDER BY date DESC, eventId DESC LIMIT @count`,
+  ).all({ orgId, now, date, eventId, count });
+
+export const countUnresolved = (db, orgId, now) =>
+  sql(db, `SELECT count(*) FROM ${DUE}`).pluck().get({ orgId, now });
+
+/** Each person's first and last event since an instant. Held ones may be centuries out. */
+export const spansOfEvents = (db, orgId, since) =>
+  sql(
+    db,
+    `SELECT userId, min(at) AS firstAt, max(at) AS lastAt
+     FROM users JOIN clockEvents ON userId = users.id
+     WHERE orgId = ? AND at >= ? AND voided = 0 AND held IS NULL GROUP BY users.id`,
+  ).all(orgId, since);
