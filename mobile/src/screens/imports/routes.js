@@ -1,1 +1,14 @@
-export const importRoutes = [];
+import { MANAGERS } from '@punchline/rules/schemas/people';
+import ImportLeadsScreen from './ImportLeadsScreen.js';
+import LeadImportScreen from './LeadImportScreen.js';
+
+export const importRoutes = [
+  {
+    name: 'ImportLeads',
+    path: 'imports',
+    component: ImportLeadsScreen,
+    roles: MANAGERS,
+    menu: { section: 'leads', icon: 'cloud-upload-outline', label: 'imports:title' },
+  },
+  { name: 'LeadImport', path: 'imports/:id', component: LeadImportScreen, roles: MANAGERS },
+];

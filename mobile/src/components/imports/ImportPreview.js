@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { useChangeMapping, useCommitImport } from '../../api/imports.js';
+import { usePeople } from '../../api/people.js';
+import { useStatuses } from '../../api/statuses.js';
+import Button from '../ui/Button.js';
+import Screen from '../ui/Screen.js';
+import SelectField from '../ui/SelectField.js';
+import ColumnsCard from './ColumnsCard.js';
+import FirstLeadsCard from './FirstLeadsCard.js';
+import ImportSummaryCard from './ImportSummaryCard.js';
+import LeftOutCard from './LeftOutCard.js';
+import QuestionCard from './QuestionCard.js';
+import UnknownWordsCard from './UnknownWordsCard.js';
+
+const toOption = ({ id, name }) => ({ value: id, label: name });
+
+export default function ImportPreview({ record }) {
+  const { id, preview } = record;
+  const { t } = useTranslation('imports');
+  const { mutate: change, isPending: isChanging } = useChangeMapping(id);
+  const commit = useCommitImport(id);
+  const statuses = (useStatuses().data ?? []).map(toOption);
+  const people = (usePeople().data ?? []).filter((person) => person.active).map(toOption);
+  const isUnclear = preview.questions.some((question) => question.answer === null);
+  const count = preview.counts.new;
+  const readyLabel = count > 0 ? t('commit', { count }) : t('finishEmpty');
+
+  return (
+    <Screen
+      title={t('previewTitle')}
+      refreshable={false}
+      footer={
+        <Button
+          label={isUnclear ? t('answerFirst') : readyLabel}
+          disabled={isUnclear}
+          busy={isChanging || commit.isPending}
+          onPress={() => commit.mutate()}
+        />
+      }
+    >
+      <ImportSummaryCard record={record} counts={preview.counts}>
+        {preview.sheets.length > 1 && (
+          <SelectField
+            label={t('sheet')}
+            hint={t('sheetHint')}
+            options={preview.sheets.map((name) => ({ value: name, label: name }))}
+            value={preview.sheet}
+            onChange={(sheet) => change({ sheet })}
+          />
+        )}
+      </ImportSummaryCard>
+      {preview.questions.map((question) => (
+        <QuestionCard
+          key={question.field ?? question.kind}
+          question={question}
+          columns={preview.columns}
+          onChange={change}
+        />
+      ))}
+      <FirstLeadsCard leads={preview.rows.new} />
+      <LeftOutCard preview={preview} />
+      <ColumnsCard preview={preview} onChange={change} />
+      <UnknownWordsCard
+        title={t('unknownStatuses')}
+        words={preview.statuses}
+        options={statuses}
+        onChange={(matches) => change({ statuses: matches })}
+      />
+      <UnknownWordsCard
+        title={t('unknownOwners')}
+        words={preview.owners}
+        options={people}
+        onChange={(owners) => change({ owners })}
+      />
+      <SelectField
+        label={t('defaultOwner')}
+        options={people}
+        value={preview.ownerId}
+        onChange={(ownerId) => change({ ownerId })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export const columnTitle = ({ heading, index }, t) =>
+  heading || t('imports:columns.numbered', { number: index + 1 });

@@ -1,0 +1,92 @@
+import { MANAGERS } from '@punchline/rules/schemas/people';
+import { announce } from '../leads/notices.js';
+import { storeLeads } from '../leads/store.js';
+import { peopleInScope } from '../scope.js';
+import { statusesOf } from '../statuses/queries.js';
+import { activeUserIds, findUser } from '../users/queries.js';
+import { importedByOwner, rememberRows } from './leadQueries.js';
+import { announceImport, ownerNotices } from './notices.js';
+import {
+  addToCounts,
+  findDraft,
+  findImport,
+  insertRefusal,
+  removeDraft,
+  setState,
+} from './queries.js';
+import { markKnownLeads, scanFile } from './scan.js';
+import { loadFile } from './storedFile.js';
+
+/** Statuses and people can change while a long import runs. Their rows then take the defaults. */
+function placeLeads(db, record, importer, leads) {
+  const statuses = statusesOf(db, record.orgId);
+  const firstOpen = statuses.find(({ kind }) => kind === 'open');
+  const inScope = new Set(peopleInScope(db, importer));
+  const active = new Set(activeUserIds(db, record.orgId));
+  return leads.map(({ statusId, ownerId, ...lead }) => ({
+    ...lead,
+    orgId: record.orgId,
+    createdBy: importer.id,
+    importId: record.id,
+    statusId: statuses.some(({ id }) => id === statusId) ? statusId : firstOpen.id,
+    ownerId: inScope.has(ownerId) && active.has(ownerId) ? ownerId : importer.id,
+  }));
+}
+
+const storeChunk = (context, record, chunk) =>
+  context.transaction(() => {
+    const { db } = context;
+    const importer = findUser(db, record.userId);
+    if (!importer.active || !MANAGERS.includes(importer.role))
+      throw new Error('The importer may no longer import leads');
+
+    const rows = markKnownLeads(db, importer, chunk);
+    const [fresh, duplicates, invalid] = ['new', 'duplicate', 'invalid'].map((verdict) =>
+      rows.filter((row) => row.verdict === verdict),
+    );
+    const leads = fresh.map((row) => row.lead);
+    const stored = storeLeads(context, placeLeads(db, record, importer, leads), {
+      key: 'imports:timeline.imported',
+      params: { filename: record.filename },
+    });
+    rememberRows(
+      db,
+      stored.map(({ seq }, index) => [fresh[index].fingerprint, seq]),
+    );
+    for (const row of [...duplicates, ...invalid]) insertRefusal(db, record.id, row);
+    addToCounts(db, record.id, {
+      created: fresh.length,
+      duplicates: duplicates.length,
+      invalid: invalid.length,
+    });
+  });
+
+const finish = (context, record, state) =>
+  context.transaction(() => {
+    const { db } = context;
+    setState(db, record.id, state);
+    removeDraft(db, record.id);
+    const owners = importedByOwner(db, record.id).map((owner) => ({ ...owner, id: null }));
+    announce(context, findUser(db, record.userId), owners, ownerNotices(record, owners));
+    announceImport(context, record);
+  });
+
+/** Stores the rows that an import has not reached yet. A server that stops leaves it `running`. */
+export async function storeRemainingRows(context, id) {
+  const { db } = context;
+  const record = findImport(db, id);
+  try {
+    const job = {
+      bytes: await loadFile(context, id),
+      mapping: findDraft(db, id).mapping,
+      skip: record.created + record.duplicates + record.invalid,
+    };
+    await scanFile(context, findUser(db, record.userId), job, (rows) =>
+      storeChunk(context, record, rows),
+    );
+    finish(context, record, 'done');
+  } catch (error) {
+    if (!context.stopping.aborted) finish(context, record, 'failed');
+    throw error;
+  }
+}

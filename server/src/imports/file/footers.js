@@ -1,0 +1,30 @@
+import { fold } from '@punchline/rules/text';
+import { filledTexts, hasContact } from './cells.js';
+
+const LONGEST_FOOTER = 10;
+const TOTAL =
+  /^(?:(?:grand |sub-?)?total(?:e?s| general| leads| records| rows)?|sum|कुल|योग) ?(?:$|[:(]|\d+$)/;
+const SMALL_PRINT = new RegExp(
+  [
+    '^(?:report )?(?:generated|exported|printed|downloaded|generado|exportado)(?::| \\d| (?:on|at|by|from|el|por)\\b)',
+    '^(?:copyright [(©\\d]|©|confidential(?:$| information)|end of (?:report|file|list)|# )',
+    '^(?:source|notes?|fuente|nota): ',
+    '^(?:page|pagina) \\d',
+    '^\\(?[\\d,.]+ (?:rows?|records?|leads|registros|filas)\\b',
+  ].join('|'),
+);
+
+/** A total, or a line of a report's small print. */
+export function isRemark(row) {
+  const texts = filledTexts(row);
+  const opening = fold(texts[0]);
+  const fits = TOTAL.test(opening) || (texts.length <= 2 && SMALL_PRINT.test(opening));
+  return fits && !hasContact(row);
+}
+
+/** The closing lines of a report: single cells that stand apart, with a remark among them. */
+export function footerOf(rows) {
+  const start = rows.findLastIndex((row, index) => row.line > rows[index - 1]?.line + 1);
+  const block = start > 0 && rows.length - start <= LONGEST_FOOTER ? rows.slice(start) : [];
+  return block.every((row) => filledTexts(row).length === 1) && block.some(isRemark) ? block : [];
+}

@@ -1,0 +1,58 @@
+import { fromMilli, writeMoney } from '@punchline/rules/money';
+import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
+import { toIso } from '@punchline/rules/time';
+import { translatorFor } from '../i18n.js';
+import { filteredLeads } from '../leads/list.js';
+import { toSpreadsheet } from '../reports/spreadsheet.js';
+import { peopleInScope } from '../scope.js';
+import { statusesOf } from '../statuses/queries.js';
+import { findUsers } from '../users/queries.js';
+
+const STORED = `leads.name, company, phone, email, source, valueMilli, statusId, ownerId, notes,
+  createdAt, closedAt, lostReason`;
+
+const byId = (records, valueOf) => new Map(records.map((record) => [record.id, valueOf(record)]));
+
+/** How each column is filled. The importer knows every one of their headings. */
+function columnsFor({ statuses, people }, format, t) {
+  const sources = new Map(LEAD_SOURCES.map((source) => [source, t(`leads:sources.${source}`)]));
+  const statusNames = byId(statuses, (status) => status.name);
+  const kinds = byId(statuses, (status) => t(`imports:kinds.${status.kind}`));
+  const owners = byId(people, (person) => person.name);
+  const amount = (value) => (format === 'csv' && value !== null ? writeMoney(value) : value);
+  return {
+    name: (lead) => lead.name,
+    company: (lead) => lead.company,
+    phone: (lead) => lead.phone,
+    email: (lead) => lead.email,
+    source: (lead) => sources.get(lead.source),
+    value: (lead) => amount(fromMilli(lead.valueMilli)),
+    status: (lead) => statusNames.get(lead.statusId),
+    outcome: (lead) => kinds.get(lead.statusId),
+    owner: (lead) => owners.get(lead.ownerId),
+    notes: (lead) => lead.notes,
+    createdAt: (lead) => toIso(lead.createdAt),
+    closedAt: (lead) => toIso(lead.closedAt),
+    lostReason: (lead) => lead.lostReason,
+  };
+}
+
+export default {
+  url: import.meta.url,
+  read: (db, { actor, filters }) => ({
+    leads: filteredLeads(db, actor, filters, STORED),
+    statuses: statusesOf(db, actor.orgId),
+    people: findUsers(db, peopleInScope(db, actor)),
+  }),
+  render(result, { format, language }) {
+    const t = translatorFor(language);
+    const columns = columnsFor(result, format, t);
+    const cells = Object.values(columns);
+    // Oldest first, so that importing the file rebuilds the list in the same order.
+    const rows = [
+      Object.keys(columns).map((field) => t(`imports:fields.${field}`)),
+      ...result.leads.reverse().map((lead) => cells.map((cellOf) => cellOf(lead))),
+    ];
+    return toSpreadsheet(format, [{ name: t('imports:sheetName'), rows }]);
+  },
+};
