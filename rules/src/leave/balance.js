@@ -32,14 +32,25 @@ function carriedInto(account, year, cap) {
 
 export function balanceOf(account, year) {
   const { yearlyDays, carryOverCap, prorateFirstYear } = account.termsIn(year);
-  const isProrated = prorateFirstYear && year === yearOf(account.joinedOn);
+  const firstYear = yearOf(account.joinedOn);
+  const isProrated = prorateFirstYear && year === firstYear;
   const earned = isProrated ? firstYearDays(yearlyDays, account.joinedOn) : yearlyDays;
   const carriedOver = carriedInto(account, year, carryOverCap);
   const adjusted = account.adjustedIn(year);
   const allowance = sumDays([earned, carriedOver, adjusted]);
   const approved = account.approvedIn(year);
   const remaining = sumDays([allowance, -approved]);
-  return { year, yearlyDays, earned, carriedOver, adjusted, allowance, approved, remaining };
+  return {
+    year,
+    firstYear,
+    yearlyDays,
+    earned,
+    carriedOver,
+    adjusted,
+    allowance,
+    approved,
+    remaining,
+  };
 }
 
 /**

@@ -60,6 +60,10 @@ export default function BalanceSumCard({ balance }) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  total: { backgroundColor: colors.tones.primary.soft },
+const useStyles = themedStyles(({ colors, radii }) => ({
+  total: {
+    backgroundColor: colors.tones.primary.soft,
+    borderBottomLeftRadius: radii.card - 1,
+    borderBottomRightRadius: radii.card - 1,
+  },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import DateField from '../ui/DateField.js';
 import Field from '../ui/Field.js';
 
-/** A form's `start` and `end`, kept in order: moving one past the other takes the other along. */
+/** A form's `start` and `end`, kept in order. A single day stays one when its start is moved. */
 export default function DateSpanFields({ min, max, onChange }) {
   const { t } = useTranslation('leave');
   const { setValue } = useFormContext();

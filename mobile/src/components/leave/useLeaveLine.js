@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 export function useLeaveLine() {
   const { t } = useTranslation('leave');
   const format = useFormat();
+  const lengthOf = (days) => (days === 0.5 ? t('fields.halfDay') : t('days', { count: days }));
   return ({ start, end, days }) =>
-    days ? `${format.range(start, end)} · ${t('days', { count: days })}` : format.range(start, end);
+    [format.range(start, end), days && lengthOf(days)].filter(Boolean).join(' · ');
 }

@@ -19,12 +19,20 @@ export default function LeaveBalanceScreen({ route }) {
   const { user, isAdmin } = useSession();
   const userId = route.params?.userId ?? user.id;
   const [year, setYear] = useState(yearOf(useFormat().today()));
+  const query = useLeaveBalance({ userId, year });
+  const hasPrevious = year !== query.data?.firstYear;
   return (
     <Screen
       title={t('balance.title')}
-      toolbar={<Stepper label={String(year)} onStep={(step) => setYear(year + step)} />}
+      toolbar={
+        <Stepper
+          label={String(year)}
+          hasPrevious={hasPrevious}
+          onStep={(step) => setYear(year + step)}
+        />
+      }
     >
-      <QueryState query={useLeaveBalance({ userId, year })}>
+      <QueryState query={query}>
         {(balance) => (
           <>
             <Card>
