@@ -90,7 +90,11 @@ test('C7: with no network the app opens in the right state, on a later day too',
   await relaunch(phone, appUrl);
   await tap(phone, 'Clock out');
   await expect(button(phone, 'Clock in')).toBeVisible();
+
+  await phone.unrouteAll();
   await phone.context().setOffline(false);
+  await phone.reload();
+  await expect(text(phone, 'Late')).toBeVisible();
   await expect(text(phone, 'Pending sync')).toBeHidden();
   expect(await eventsOf(employee)).toMatchObject([
     { type: 'in', date: '2027-03-03', review: null },

@@ -8,7 +8,7 @@ import { DAY, HOUR, datesIn } from '../src/time.js';
 const MONDAY = Date.parse('2027-03-01');
 const calendarDays = datesIn('2027-02-28', '2027-03-03').map((date) => {
   const startsAt = Date.parse(date);
-  return { date, startsAt, endsAt: startsAt + DAY, holiday: null };
+  return { date, startsAt, endsAt: startsAt + DAY, holiday: null, unpaidBreakMs: 0 };
 });
 const tap = (type, hour) => ({ type, at: MONDAY + hour * HOUR });
 const stateAt = (hour, ...events) => clockStateAt({ calendarDays, events }, MONDAY + hour * HOUR);

@@ -28,7 +28,7 @@ export async function tapClock({ outbox, location, clock = Date.now }, type) {
   );
   await outbox.drainLane(CLOCK_LANE);
 
-  const refusal = outbox.entries().find((entry) => entry.id === id)?.error;
+  const refusal = outbox.find(id)?.error;
   // Another phone got there first, so there is nothing to keep.
   if (refusal?.code === `already_${type}`) await outbox.discard(id);
   return refusal;

@@ -80,6 +80,7 @@ export function createOutbox({ storage, accountKey }) {
 
   return {
     entries: () => entries,
+    find,
     discard,
     drainLane,
 

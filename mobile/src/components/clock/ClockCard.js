@@ -1,5 +1,6 @@
 import { SECOND } from '@punchline/rules/time';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useClockState } from '../../hooks/useClockState.js';
 import { useClockTap } from '../../hooks/useClockTap.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -25,7 +26,7 @@ export default function ClockCard() {
       {({ today, now, leftOpenAt, dayToFix }) => (
         <Stack gap="md">
           <HeroCard>
-            <Row spread wrap>
+            <Row spread wrap style={styles.top}>
               <Text variant="strong" color="onBrandMuted">
                 {format.day(today.date, 'long')}
               </Text>
@@ -36,7 +37,7 @@ export default function ClockCard() {
             {leftOpenAt ? (
               <Stack gap="md">
                 <Text color="onBrand" centered>
-                  {t('leftOpen.question', { time: format.dateTime(leftOpenAt) })}
+                  {t('leftOpen.question', { time: format.time(leftOpenAt) })}
                 </Text>
                 <ClockButton type="out" label={t('leftOpen.finish')} onTap={tap} />
                 <ClockButton type="in" label={t('leftOpen.start')} onTap={tap} />
@@ -53,3 +54,6 @@ export default function ClockCard() {
     </QueryState>
   );
 }
+
+// As high as the status chip, so that the button stays put when it appears.
+const styles = StyleSheet.create({ top: { minHeight: 24 } });

@@ -5,6 +5,8 @@ import { useFormat } from '../../hooks/useFormat.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
 
+const LONGEST_LARGE_FIGURE = 8;
+
 function runningTime(sessions, now) {
   const lengthOf = (pair) => Math.max((pair.out?.at ?? now) - pair.in.at, 0);
   const total = sessions.reduce((sum, pair) => sum + lengthOf(pair), 0);
@@ -46,7 +48,7 @@ export default function ClockFace({ today, now }) {
         color="onBrand"
         centered
         maxFontSizeMultiplier={1.2}
-        style={figure.length <= LONGEST_LARGE_FIGURE && styles.large}
+        style={[styles.figure, figure.length <= LONGEST_LARGE_FIGURE && styles.large]}
       >
         {figure}
       </Text>
@@ -57,6 +59,4 @@ export default function ClockFace({ today, now }) {
   );
 }
 
-const LONGEST_LARGE_FIGURE = 8;
-
-const styles = StyleSheet.create({ large: { fontSize: 46, lineHeight: 56 } });
+const styles = StyleSheet.create({ figure: { lineHeight: 56 }, large: { fontSize: 46 } });

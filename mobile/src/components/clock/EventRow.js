@@ -20,7 +20,7 @@ function remarksOn({ workplace, metresAway, source, receivedAt, review }, words)
       'warning',
       t('place.away', { distance: describeDistance(metresAway, words), workplace }),
     ],
-    source === 'queued' && ['info', t('event.queued', { time: format.dateTime(receivedAt) })],
+    source === 'queued' && ['muted', t('event.queued', { time: format.dateTime(receivedAt) })],
     review && ['danger', t(`causes.${review}`)],
   ].filter(Boolean);
 }

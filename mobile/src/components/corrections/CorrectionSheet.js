@@ -20,7 +20,8 @@ export default function CorrectionSheet({ day, target, onClose }) {
   const { isAdmin } = useSession();
   const actions = actionsFor(target, isAdmin);
   const [action, setAction] = useState(actions[0]);
-  const subject = { action, day, target, format: useFormat() };
+  const format = useFormat();
+  const subject = { action, day, target, format };
   const form = useSchemaForm(correctionFormSchema, {
     ...draftOf(subject),
     reason: '',
@@ -44,7 +45,7 @@ export default function CorrectionSheet({ day, target, onClose }) {
   const shownEvent = target.event ?? target.openedBy;
   return (
     <FormSheet
-      title={isAdmin ? day.name : t('request.ask')}
+      title={isAdmin ? `${day.name}, ${format.day(day.date, 'short')}` : t('request.ask')}
       form={form}
       write={send}
       submitLabel={t(isAdmin ? 'save' : 'request.send')}
