@@ -1,6 +1,8 @@
 import { EFFECTIVE_WITHIN_DAYS } from '@punchline/rules/schemas/schedules';
 import { addDays } from '@punchline/rules/time';
+import { recheckDays } from '../corrections/unresolved.js';
 import { ruleBroken } from '../http/errors.js';
+import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { publish } from '../notifications/publish.js';
 import { activeUserIds } from '../users/queries.js';
 import { loadCalendar } from './calendar.js';
@@ -27,4 +29,12 @@ export const announceOrganisationChange = (context, orgId) =>
     event: 'organisation.changed',
     refId: orgId,
     viewers: activeUserIds(context.db, orgId),
+  });
+
+/** Runs a change that may move where days begin and end. `reach` is `{ orgId, userIds?, from }`. */
+export const reshapingDays = (context, reach, change) =>
+  keepingLockedMonths(context, reach, () => {
+    change();
+    recheckDays(context, reach);
+    announceOrganisationChange(context, reach.orgId);
   });

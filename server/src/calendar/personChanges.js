@@ -1,16 +1,23 @@
 // Call these in the transaction that changes the person, before their row is written.
 import { HOUR } from '@punchline/rules/time';
-import { loadCalendar } from './calendar.js';
+import { recheckDays } from '../corrections/unresolved.js';
+import { todayIn } from './changes.js';
 import { pinExpectation, restartExpectation, storeExcusal, storeTeamChange } from './queries.js';
 
 // A switch that is put back this soon was a slip, and must not cost the record of absences.
 const SLIP = HOUR;
 
 /** The person follows their new team's schedule from today. Earlier days keep the old team's. */
-export function recordTeamChange({ db, clock }, person, teamId) {
+export function recordTeamChange(context, person, teamId) {
   if (teamId === person.teamId) return;
-  const fromDate = loadCalendar(db, person.orgId, clock()).today();
-  storeTeamChange(db, { userId: person.id, earlierTeamId: person.teamId, teamId, fromDate });
+  const fromDate = todayIn(context, person.orgId);
+  storeTeamChange(context.db, {
+    userId: person.id,
+    earlierTeamId: person.teamId,
+    teamId,
+    fromDate,
+  });
+  recheckDays(context, { orgId: person.orgId, userIds: [person.id], from: fromDate });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { totalDays } from '@punchline/rules/attendance/days';
 import { MINUTE, addDays, toHours } from '@punchline/rules/time';
 import { z } from 'zod';
@@ -24,6 +25,20 @@ function figuresOf(days) {
   };
 }
 
+const summarise = (days) => ({
+  eve: figuresOf(days.slice(0, 1)),
+  withEve: figuresOf(days),
+  withoutEve: figuresOf(days.slice(1)),
+});
+
+/** A new turnover can take a tap from the eve of a change. Only then is that day counted too. */
+function compare(before, after) {
+  const span = isDeepStrictEqual(before.eve, after.eve) ? 'withoutEve' : 'withEve';
+  return Object.keys(before[span])
+    .map((figure) => ({ figure, before: before[span][figure], after: after[span][figure] }))
+    .filter((figure) => figure.before !== figure.after);
+}
+
 /** What `read()` would give after `change()`, which is then undone. */
 function readAsIf(context, change, read) {
   let result;
@@ -45,17 +60,14 @@ function previewChange(context, actor, effectiveFrom, change) {
   const from = effectiveDate(context, actor.orgId, effectiveFrom);
   const to = todayIn(context, actor.orgId);
   const userIds = peopleInScope(db, actor);
-  // A new turnover can take a tap from the day before.
-  const range = { userIds, from: addDays(from, -1), to, now, summarise: figuresOf };
+  const range = { userIds, from: addDays(from, -1), to, now, summarise };
   const read = () => attendanceOfMany(db, loadCalendar(db, actor.orgId, now), range);
   const [before, after] = [read(), readAsIf(context, change, read)];
 
   const people = findUsers(db, userIds).map(({ id, name }) => ({
     userId: id,
     name,
-    changes: Object.entries(before.get(id))
-      .map(([figure, value]) => ({ figure, before: value, after: after.get(id)[figure] }))
-      .filter((figure) => figure.before !== figure.after),
+    changes: compare(before.get(id), after.get(id)),
   }));
   return { from, to, people: people.filter(({ changes }) => changes.length > 0) };
 }

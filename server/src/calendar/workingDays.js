@@ -44,19 +44,20 @@ export function workingDays(dates, shifts, holidays) {
     const turnover = turnoverBetween(shift, isScheduled, shifts[index + 1]);
     const startsAt = previousEnd;
     const endsAt = Math.max(startsAt, instantAt(MINUTES_IN_DAY + turnover));
+    const uncutEnd = instantAt(MINUTES_IN_DAY + shift.turnover);
     const workStartsAt = instantAt(shift.start);
     const lateAfter = workStartsAt + rules.lateGraceMin * MINUTE;
-    // A change can put the start of work outside its own day. Nobody could have come on time.
-    const canBeOnTime = startsAt <= workStartsAt && workStartsAt < endsAt;
+    // A change can put the start of work before its own day. Nobody could have come on time.
+    const canBeOnTime = startsAt <= workStartsAt;
     previousEnd = endsAt;
     return {
       date,
       startsAt,
       endsAt,
-      outCountsUntil: instantAt(MINUTES_IN_DAY + shift.turnover),
+      outCountsUntil: uncutEnd,
       workStartsAt,
       workEndsAt: shift.end === null ? null : instantAt(shift.end),
-      lateAfter: canBeOnTime ? lateAfter : endsAt,
+      lateAfter: canBeOnTime ? lateAfter : uncutEnd,
       holiday,
       isScheduled,
       isWorkday,

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { TIME_RULES } from '@punchline/rules/schemas/organisation';
 import { toIso } from '@punchline/rules/time';
 import { loadCalendar } from '../calendar/calendar.js';
-import { announceOrganisationChange, effectiveDate } from '../calendar/changes.js';
+import { effectiveDate, reshapingDays } from '../calendar/changes.js';
 import { valuesFrom } from '../calendar/timelines.js';
 import { keepEarlierAllowances } from '../leave/allowances.js';
-import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { addDefaultStatuses } from '../statuses/service.js';
 import { auditSetting } from './audit.js';
 import {
@@ -60,9 +59,8 @@ export function updateOrganisation(context, actor, { effectiveFrom, ...fields })
       auditSetting(context, actor, change);
     }
     storeOrganisation(db, { ...organisation, ...fields });
-    announceOrganisationChange(context, orgId);
   }
 
-  if (changes.length) keepingLockedMonths(context, { orgId, from }, store);
+  if (changes.length) reshapingDays(context, { orgId, from }, store);
   return readOrganisation(context, orgId);
 }

@@ -1,7 +1,6 @@
-import { announceOrganisationChange, effectiveDate, todayIn } from '../calendar/changes.js';
+import { effectiveDate, reshapingDays, todayIn } from '../calendar/changes.js';
 import { valueOn, valuesFrom } from '../calendar/timelines.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';
-import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { findOrganisation } from '../organisation/queries.js';
 import { isInScope } from '../scope.js';
 import { findTeam } from '../teams/queries.js';
@@ -34,10 +33,9 @@ export function assignSchedule(context, actor, { userId, teamId, scheduleId, eff
 
   const [from, to] = [scheduleName(db, earlierId), scheduleName(db, scheduleId)];
   const message = (!earlierId && 'assigned') || (!scheduleId && 'unassigned') || 'reassigned';
-  keepingLockedMonths(context, { orgId, userIds: userId && [userId], from: date }, () => {
+  reshapingDays(context, { orgId, userIds: userId && [userId], from: date }, () => {
     storeAssignment(db, holder.id, date, scheduleId);
     auditSchedule(context, actor, message, { name: holder.name, from, to, date }, userId);
-    announceOrganisationChange(context, orgId);
   });
 }
 

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { scheduleSchema } from '@punchline/rules/schemas/schedules';
 import { validate } from '@punchline/rules/validate';
-import { announceOrganisationChange, effectiveDate, todayIn } from '../calendar/changes.js';
+import { effectiveDate, reshapingDays, todayIn } from '../calendar/changes.js';
 import { valuesFrom } from '../calendar/timelines.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';
-import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { auditHours, auditSchedule } from './audit.js';
 import {
   findSchedule,
@@ -41,7 +40,6 @@ export const createSchedule = (context, actor, { name, clientId = null, ...hours
     insertSchedule(db, { id, orgId, name, clientId });
     storeVersion(db, id, '', hours);
     auditSchedule(context, actor, 'created', { name, start: hours.start, end: hours.end });
-    announceOrganisationChange(context, orgId);
     return { record: findSchedule(db, orgId, id), isNew: true };
   });
 
@@ -57,7 +55,7 @@ export function updateSchedule(context, actor, id, changes, t) {
   const earlier = valuesFrom(versionsOf(db, id), from).find(
     (version) => !isDeepStrictEqual(version, hours),
   );
-  keepingLockedMonths(context, { orgId, from }, () => {
+  reshapingDays(context, { orgId, from }, () => {
     if (name !== stored.name) {
       renameSchedule(db, id, name);
       auditSchedule(context, actor, 'renamed', { from: stored.name, to: name });
@@ -66,7 +64,6 @@ export function updateSchedule(context, actor, id, changes, t) {
       storeVersion(db, id, from, hours);
       auditHours(context, actor, { name, date: from, from: earlier, to: hours });
     }
-    announceOrganisationChange(context, orgId);
   });
   return readSchedule(context, actor, id);
 }
@@ -75,9 +72,8 @@ export function deleteSchedule(context, actor, id) {
   const { orgId } = actor;
   const { name } = orNotFound(findSchedule(context.db, orgId, id));
   const from = todayIn(context, orgId);
-  keepingLockedMonths(context, { orgId, from }, () => {
+  reshapingDays(context, { orgId, from }, () => {
     retireSchedule(context.db, id, from);
     auditSchedule(context, actor, 'deleted', { name });
-    announceOrganisationChange(context, orgId);
   });
 }

@@ -32,10 +32,6 @@ export default function ScheduleHoldersCard({ schedule }) {
     ...teams.map(({ id, name }) => ({ teamId: id, name })),
     ...people.filter(({ active }) => active).map(({ id, name }) => ({ userId: id, name })),
   ];
-  const describe = (holder) =>
-    holder.effectiveFrom > format.today()
-      ? t('from', { date: format.day(holder.effectiveFrom) })
-      : t(`levels.${levelOf(holder)}`);
   return (
     <Section title={t('holders.title')}>
       {schedule.holders.length === 0 ? (
@@ -47,7 +43,7 @@ export default function ScheduleHoldersCard({ schedule }) {
               key={holder.userId ?? holder.teamId ?? organisation.id}
               icon={ICONS[levelOf(holder)]}
               title={holder.name}
-              detail={describe(holder)}
+              detail={t('from', { date: format.day(holder.effectiveFrom) })}
               onPress={() => setChosen(holder)}
             />
           ))}
@@ -60,7 +56,7 @@ export default function ScheduleHoldersCard({ schedule }) {
           options={candidates.map((holder, value) => ({
             value,
             label: holder.name,
-            detail: describe(holder),
+            detail: t(`levels.${levelOf(holder)}`),
           }))}
           onChoose={(index) => setChosen(candidates[index])}
           onClose={() => setChoosing(false)}

@@ -1,3 +1,4 @@
+import { yearOf } from '@punchline/rules/leave/balance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHolidays } from '../../api/holidays.js';
@@ -11,8 +12,6 @@ import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
 import Stepper from '../../components/ui/Stepper.js';
 import { useFormat } from '../../hooks/useFormat.js';
-
-const yearOf = (date) => Number(date.slice(0, 4));
 
 export default function HolidaysScreen({ navigation }) {
   const { t } = useTranslation('schedules');
