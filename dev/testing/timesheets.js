@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { toIso } from '@punchline/rules/time';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 
@@ -6,9 +7,11 @@ import readWorkbook from 'read-excel-file/node';
 export async function workAt(clock, person, ...instants) {
   for (const [index, instant] of instants.entries()) {
     clock.set(instant);
+    // A queued tap keeps its own time, so a running clock adds no milliseconds.
     await person.post('/clock-events', {
       type: index % 2 ? 'out' : 'in',
-      source: 'online',
+      at: toIso(instant),
+      source: 'queued',
       clientId: randomUUID(),
     });
   }

@@ -1,7 +1,7 @@
 import { narrowRows } from '@punchline/rules/attendance/reportRows';
 import { loadCalendar } from '../calendar/calendar.js';
 import { toSpreadsheet } from '../reports/spreadsheet.js';
-import { timeCell, toSheetRows } from './sheet.js';
+import { DAY_COLUMNS, createCells } from './sheet.js';
 import teamReport from './teamReport.js';
 
 const FIGURES = [
@@ -14,21 +14,21 @@ const FIGURES = [
   'overtimeHours',
   'unresolved',
 ];
-const MONTH_COLUMNS = ['name', 'staffNumber', ...FIGURES];
-const DAY_COLUMNS = ['name', 'staffNumber', 'status', 'firstIn', 'lastOut', ...FIGURES];
 
 function read(db, query, now) {
-  const calendar = loadCalendar(db, query.actor.orgId, now);
-  return narrowRows(teamReport.read(db, query, now).rows, query).map((row) => ({
-    ...row,
-    firstIn: timeCell(calendar, row.firstIn),
-    lastOut: timeCell(calendar, row.lastOut),
-  }));
+  const cells = createCells(loadCalendar(db, query.actor.orgId, now), query.language);
+  const toCells = (row) => [
+    row.name,
+    row.staffNumber,
+    ...(query.date ? cells.day(row.status, row) : []),
+    ...FIGURES.map((name) => row[name]),
+  ];
+  return [
+    cells.header(['name', 'staffNumber', ...(query.date ? DAY_COLUMNS : []), ...FIGURES]),
+    ...narrowRows(teamReport.read(db, query, now).rows, query).map(toCells),
+  ];
 }
 
-const render = (records, { month, language }) =>
-  toSpreadsheet('csv', [
-    { rows: toSheetRows(records, month ? MONTH_COLUMNS : DAY_COLUMNS, language) },
-  ]);
+const render = (rows) => toSpreadsheet('csv', [{ rows }]);
 
 export default { url: import.meta.url, read, render };

@@ -19,8 +19,7 @@ export function dayRows(db, calendar, { team, date, isToday, now }) {
     const [day] = person.days;
     const [current] = stillRunning.get(person.userId) ?? person.days;
     const { firstIn, lastOut } = spanOf(day);
-    return {
-      ...toPersonRow(person),
+    return Object.assign(toPersonRow(person), {
       status: day.status,
       isWorkday: planned[index][1].isWorkday,
       missingClockOut: day.missingClockOut,
@@ -28,6 +27,6 @@ export function dayRows(db, calendar, { team, date, isToday, now }) {
       lastOut: toIso(lastOut),
       clockedIn: current.clockedIn,
       inSince: current.clockedIn ? toIso(current.sessions.at(-1).in.at) : null,
-    };
+    });
   });
 }

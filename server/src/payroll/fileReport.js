@@ -1,60 +1,63 @@
 import { figuresOf, spanOf, toFigures } from '../attendance/figures.js';
-import { timeCell, toSheetRows } from '../attendance/sheet.js';
+import { DAY_COLUMNS, createCells } from '../attendance/sheet.js';
 import { isOnRecord, teamAttendance } from '../attendance/team.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { translatorFor } from '../i18n.js';
 import { toSpreadsheet } from '../reports/spreadsheet.js';
 
-const FIGURES = [
-  ...['daysWorked', 'lateDays', 'lateMinutes', 'absences', 'annual', 'sick', 'unpaid', 'holidays'],
-  ...['hours', 'overtimeHours', 'seconds', 'overtimeSeconds', 'unresolved'],
-];
+const FIGURES = {
+  daysWorked: (figures) => figures.present,
+  lateDays: (figures) => figures.late,
+  lateMinutes: (figures) => figures.lateMinutes,
+  absences: (figures) => figures.absent,
+  annual: (figures) => figures.leaveByType.annual,
+  sick: (figures) => figures.leaveByType.sick,
+  unpaid: (figures) => figures.leaveByType.unpaid,
+  holidays: (figures) => figures.holidays,
+  hours: (figures) => figures.hours,
+  overtimeHours: (figures) => figures.overtimeHours,
+  seconds: (figures) => figures.seconds,
+  overtimeSeconds: (figures) => figures.overtimeSeconds,
+  unresolved: (figures) => figures.unresolved,
+};
+const FIGURE_READERS = Object.values(FIGURES);
 
-const toRecord = ({ staffNumber, name }, figures) => ({
-  ...figures,
-  ...figures.leaveByType,
-  staffNumber,
-  name,
-  daysWorked: figures.present,
-  lateDays: figures.late,
-  absences: figures.absent,
-});
-
-const toDayRecords = (person, calendar) =>
-  person.days.filter(isOnRecord).map((day) => {
-    const { firstIn, lastOut } = spanOf(day);
-    return {
-      date: day.date,
-      status: day.status,
-      firstIn: timeCell(calendar, firstIn),
-      lastOut: timeCell(calendar, lastOut),
-      ...toRecord(person, figuresOf([day])),
-    };
-  });
+const figureCells = (figures) => FIGURE_READERS.map((readFigure) => readFigure(figures));
 
 const LAYOUTS = {
-  summary: {
-    columns: ['staffNumber', 'name', ...FIGURES],
-    recordsOf: (person) => toRecord(person, toFigures(person.totals)),
-  },
-  days: {
-    columns: ['staffNumber', 'name', 'date', 'status', 'firstIn', 'lastOut', ...FIGURES],
-    recordsOf: toDayRecords,
-  },
+  summary: (team, cells) => [
+    cells.header(['staffNumber', 'name', ...Object.keys(FIGURES)]),
+    ...team.map(({ staffNumber, name, totals }) => [
+      staffNumber,
+      name,
+      ...figureCells(toFigures(totals)),
+    ]),
+  ],
+  days: (team, cells) => [
+    cells.header(['staffNumber', 'name', 'date', ...DAY_COLUMNS, ...Object.keys(FIGURES)]),
+    ...team.flatMap(({ staffNumber, name, days }) =>
+      days
+        .filter(isOnRecord)
+        .map((day) =>
+          [staffNumber, name, day.date].concat(
+            cells.day(day.status, spanOf(day)),
+            figureCells(figuresOf([day])),
+          ),
+        ),
+    ),
+  ],
 };
 
 /** A workbook has a sheet for each layout, and a CSV the one that was asked for. */
 function read(db, { actor, from, to, format, layout, language }, now) {
+  const layouts = format === 'xlsx' ? Object.keys(LAYOUTS) : [layout];
   const calendar = loadCalendar(db, actor.orgId, now);
-  const team = teamAttendance(db, calendar, { actor, from, to, now });
-  return (format === 'xlsx' ? Object.keys(LAYOUTS) : [layout]).map((name) => {
-    const { columns, recordsOf } = LAYOUTS[name];
-    const records = team.flatMap((person) => recordsOf(person, calendar));
-    return {
-      name: translatorFor(language)(`payroll:sheets.${name}`),
-      rows: toSheetRows(records, columns, language),
-    };
-  });
+  const totalsOnly = !layouts.includes('days');
+  const team = teamAttendance(db, calendar, { actor, totalsOnly, from, to, now });
+  return layouts.map((name) => ({
+    name: translatorFor(language)(`payroll:sheets.${name}`),
+    rows: LAYOUTS[name](team, createCells(calendar, language)),
+  }));
 }
 
 const render = (sheets, { format }) => toSpreadsheet(format, sheets);

@@ -92,7 +92,7 @@ test('a change to a locked month leaves no trace, and works after reopening with
 });
 
 test('hours in an open month may not move a locked month’s weekly overtime', async (t) => {
-  const { clock, admin, employee } = await companyFor(t);
+  const { clock, admin, employee } = await companyFor(t, { now: '2027-03-22T08:00Z' });
   await admin.patch('/organisation', { weeklyOvertimeHours: 10 });
   await workAt(clock, employee, '2027-03-26T09:00Z');
   await workAt(clock, employee, '2027-03-29T09:00Z');

@@ -32,7 +32,7 @@ export default function UnresolvedCard({ review }) {
       key: 'leave',
       count: review.pendingLeave,
       icon: 'airplane-outline',
-      to: ['Leave', { tab: 'pending' }],
+      to: ['Leave', { tab: 'team' }],
     },
   ].filter(({ count }) => count > 0);
 

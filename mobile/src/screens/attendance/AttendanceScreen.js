@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import MonthCalendar from '../../components/attendance/MonthCalendar.js';
 import ClockCard from '../../components/clock/ClockCard.js';
+import LeaveSummaryCard from '../../components/leave/LeaveSummaryCard.js';
 import Screen from '../../components/ui/Screen.js';
 
 export default function AttendanceScreen() {
@@ -9,6 +10,7 @@ export default function AttendanceScreen() {
     <Screen title={t('tabs.Attendance')}>
       <ClockCard />
       <MonthCalendar />
+      <LeaveSummaryCard />
     </Screen>
   );
 }

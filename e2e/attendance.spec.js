@@ -1,0 +1,91 @@
+import { grantLeave } from '@punchline/dev/testing/leave.js';
+import { csvRows, toRecords, workAt } from '@punchline/dev/testing/timesheets.js';
+import { accessibilityFaults } from './support/accessibility.js';
+import { button, openTab, tap, text } from './support/actions.js';
+import { tapForFile } from './support/downloads.js';
+import { expect, test } from './support/fixtures.js';
+
+const group = (page, name) => page.getByRole('group', { name, exact: true });
+
+test('the calendar names each day’s status, keeps up live, and opens a day', async ({
+  openApp,
+  company,
+  server,
+}) => {
+  const { admin, employee } = company;
+  await admin.post('/holidays', { date: '2027-03-08', name: 'Founders’ Day' });
+  await workAt(server.clock, employee, '2027-03-01T09:00Z', '2027-03-01T17:30Z');
+  await workAt(server.clock, employee, '2027-03-02T09:20Z');
+  server.clock.set('2027-03-04T02:00Z');
+  const page = await openApp(employee, { path: '/attendance' });
+
+  for (const day of [
+    'Monday, March 1, Present',
+    'Tuesday, March 2, Late, Missing clock-out',
+    'Wednesday, March 3, Absent',
+    'Today, Thursday, March 4',
+    'Monday, March 8, Holiday, Founders’ Day',
+  ]) {
+    await expect(button(page, day)).toBeVisible();
+  }
+  await expect(group(page, 'Present: 2')).toBeVisible();
+  await expect(text(page, '8.5')).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await grantLeave(admin, employee, '2027-03-05', '2027-03-05', { halfDay: true });
+  await expect(button(page, 'Friday, March 5, Leave, Half day')).toBeVisible();
+
+  await tap(page, 'Next');
+  await expect(button(page, 'Friday, April 30')).toBeVisible();
+  await tap(page, 'Previous');
+  await tap(page, 'Tuesday, March 2, Late, Missing clock-out');
+  await expect(page).toHaveURL(/2027-03-02/);
+
+  await admin.post('/clock-corrections', {
+    userId: employee.id,
+    type: 'out',
+    at: '2027-03-02T17:20:00Z',
+    reason: 'Forgot',
+  });
+  await tap(page, 'Back');
+  await expect(button(page, 'Tuesday, March 2, Late')).toBeVisible();
+});
+
+test('a Supervisor goes from Home to who is late, a month, its CSV and one calendar', async ({
+  openApp,
+  company,
+  server,
+}) => {
+  const { supervisor, employee } = company;
+  const page = await openApp(supervisor);
+  await expect(button(page, 'In now: 0')).toBeVisible();
+  await workAt(server.clock, employee, '2027-03-01T09:20Z');
+  await tap(page, 'Late: 1');
+
+  await expect(group(page, 'Eve Evans')).toContainText(/In since 9:20.*Late/);
+  await expect(group(page, 'Sam Super')).toBeHidden();
+  const lateFile = await tapForFile(page, 'Export CSV');
+  expect(lateFile.name).toBe('attendance-2027-03-01.csv');
+  expect(toRecords(csvRows(lateFile.bytes))).toMatchObject([{ Name: 'Eve Evans', Status: 'Late' }]);
+  await tap(page, 'Show everyone');
+  await expect(group(page, 'Sam Super')).toContainText('Absent');
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await workAt(server.clock, employee, '2027-03-02T09:00Z', '2027-03-02T16:45Z');
+  await expect(group(page, 'Eve Evans')).toContainText(/1 unresolved day.*7\.75\sh/);
+  expect(toRecords(csvRows((await tapForFile(page, 'Export CSV')).bytes))).toMatchObject([
+    { Name: 'Eve Evans', Present: 2, Late: 1, Hours: 7.75, 'Unresolved days': 1 },
+    { Name: 'Sam Super', Absent: 2 },
+  ]);
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  await group(page, 'Eve Evans').click();
+  await expect(page.getByRole('heading', { name: 'Eve Evans' })).toBeVisible();
+  await expect(button(page, 'Monday, March 1, Late, Missing clock-out')).toBeVisible();
+
+  await tap(page, 'Back');
+  await openTab(page, 'Home');
+  await tap(page, 'See who');
+  await expect(page.getByRole('radio', { name: 'Day' })).toBeChecked();
+});
