@@ -1,4 +1,6 @@
 import { useProfileSync } from '../api/accounts.js';
+import { useOwnLeads } from '../api/leads.js';
+import { useStatuses } from '../api/statuses.js';
 import { useLiveUpdates } from '../api/useLiveUpdates.js';
 import { useReminderAlerts } from '../hooks/useReminderAlerts.js';
 import { useShiftEndAlert } from '../hooks/useShiftEndAlert.js';
@@ -9,5 +11,8 @@ export default function BackgroundWork() {
   useProfileSync();
   useReminderAlerts();
   useShiftEndAlert();
+  // Read here so that they are on the phone when the signal goes, even if never opened.
+  useOwnLeads();
+  useStatuses();
   return null;
 }

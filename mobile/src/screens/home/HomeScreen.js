@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import AnnouncementsCard from '../../components/announcements/AnnouncementsCard.js';
 import CorrectionsCard from '../../components/corrections/CorrectionsCard.js';
+import UnsentBanner from '../../components/leads/UnsentBanner.js';
 import LeaveApprovalsCard from '../../components/leave/LeaveApprovalsCard.js';
 import ChecklistCard from '../../components/people/ChecklistCard.js';
 import RemindersCard from '../../components/reminders/RemindersCard.js';
@@ -19,6 +20,7 @@ export default function HomeScreen() {
       actions={<NotificationsButton />}
     >
       <ClockCard />
+      <UnsentBanner />
       {isAdmin && <ChecklistCard />}
       {isManager && <LeaveApprovalsCard />}
       {isManager && <CorrectionsCard />}
