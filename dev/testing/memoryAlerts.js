@@ -1,11 +1,12 @@
-/** Stands in for the device's alerts. Tests read `scheduled`, set `permission` and `tap` an alert. */
-export function createMemoryAlerts() {
+/**
+ * Stands in for the device's alerts. Tests read `scheduled` and set `permission`. `launchedBy` is
+ * the `open` of an alert whose tap started the app.
+ */
+export function createMemoryAlerts({ launchedBy } = {}) {
   const scheduled = new Map();
-  const listeners = new Set();
   const alerts = {
     scheduled,
     permission: { granted: true, canAsk: true },
-    tap: ({ open }) => listeners.forEach((listener) => listener(open)),
 
     prepare: async () => {},
     readPermission: async () => alerts.permission,
@@ -15,8 +16,8 @@ export function createMemoryAlerts() {
     cancel: async (id) => void scheduled.delete(id),
     clear: async () => scheduled.clear(),
     onTap(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+      if (launchedBy) listener(launchedBy);
+      return () => {};
     },
     hasExactAlarmSetting: () => false,
   };
