@@ -5,7 +5,8 @@ import { entriesBefore } from './queries.js';
 function presentEntry(row, t) {
   const { id, area, actorId, actorName, userId, userName, reason } = row;
   const params = JSON.parse(row.params);
-  const text = t(row.textKey, params);
+  // Kept apart from i18next's own options, where a workplace's `lng` would be read as a language.
+  const text = t(row.textKey, { replace: params, count: params.count, context: params.context });
   return {
     id,
     area,

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { fillSampleCompany } from '@punchline/dev/sample/company.js';
 import { foundCompany } from '@punchline/dev/testing/company.js';
-import { companyFor } from '@punchline/dev/testing/serverTest.js';
+import { companyFor, serverFor } from '@punchline/dev/testing/serverTest.js';
+import { LANGUAGES } from '@punchline/rules/languages';
 
 async function companyWithHistory(t) {
   const company = await companyFor(t);
@@ -49,7 +51,17 @@ test('entries are worded in the reader’s language', async (t) => {
   const { admin } = await companyWithHistory(t);
   const { items } = await admin.get('/audit-log', undefined, { 'Accept-Language': 'es' });
   assert.equal(items[1].text, 'Cerró marzo de 2027.');
-  for (const { text } of items) assert.doesNotMatch(text, /{{|undefined|\w\.\w+\.\w/);
+});
+
+test('all of the sample company’s log reads as words in every language', async (t) => {
+  const { admin } = await fillSampleCompany(await serverFor(t));
+  for (const language of LANGUAGES) {
+    const { items } = await admin.get('/audit-log?limit=200', undefined, {
+      'Accept-Language': language,
+    });
+    assert.ok(items.length > 10);
+    for (const { text } of items) assert.doesNotMatch(text, /{{|undefined|null|audit\./);
+  }
 });
 
 test('the log is paged, and narrowed by kind or by person', async (t) => {

@@ -1,3 +1,4 @@
+import { MINUTE } from '@punchline/rules/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import Card from '../ui/Card.js';
@@ -10,12 +11,14 @@ export default function TotalsCard({ totals, people }) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
   const lines = ['hours', ...SHOWN_WHEN_ANY.filter((name) => totals[name] > 0)];
+  const show = (name) =>
+    name === 'lateMinutes' ? format.duration(totals[name] * MINUTE) : format.number(totals[name]);
   return (
     <Card>
       <FigureTiles figures={totals} />
       <DetailRow label={t('totals.people')} value={people && format.number(people)} />
       {lines.map((name) => (
-        <DetailRow key={name} label={t(`totals.${name}`)} value={format.number(totals[name])} />
+        <DetailRow key={name} label={t(`totals.${name}`)} value={show(name)} />
       ))}
     </Card>
   );

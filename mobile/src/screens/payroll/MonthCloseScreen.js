@@ -36,11 +36,8 @@ export default function MonthCloseScreen({ navigation }) {
   };
 
   return (
-    <Screen
-      title={t('close.title')}
-      toolbar={<MonthStepper month={month} last={thisMonth} onChange={setMonth} />}
-      footer={footers[review.data?.state]}
-    >
+    <Screen title={t('close.title')} footer={footers[review.data?.state]}>
+      <MonthStepper month={month} last={thisMonth} onChange={setMonth} />
       <QueryState query={review}>
         {(data) => (
           <>
