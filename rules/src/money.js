@@ -1,6 +1,6 @@
 // Amounts as people type them and spreadsheets write them, for the lead form and the importer.
 
-const SIGN = String.raw`(?:[A-Z]{0,3}\p{Sc}|(?!MIL|MIO|MLN|BIL|LAC)[A-Z]{3}|[Rr]s\.?|Rp|kr\.?|zł)`;
+const SIGN = String.raw`(?:[A-Z]{0,3}\p{Sc}(?:[A-Z]{2})?|(?!MIL|MIO|MLN|BIL|LAC)[A-Z]{3}|[Rr]s\.?|Rp|kr\.?|zł)`;
 const CURRENCY = new RegExp(String.raw`^${SIGN}\s*|\s*(?:${SIGN}|/-)$`, 'gu');
 // Threes, or India's twos before the last three.
 const GROUPED = /^[1-9]\d{0,2}([., '’])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;

@@ -1,5 +1,5 @@
 import { mayDeleteLead } from '@punchline/rules/schemas/leads';
-import { forbidden, orNotFound, ruleBroken } from '../http/errors.js';
+import { ApiError, forbidden, ruleBroken } from '../http/errors.js';
 import { isInScope } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
 import { findUser } from '../users/queries.js';
@@ -11,7 +11,11 @@ export function findVisibleLead(db, actor, id) {
 }
 
 /** The lead's stored row, or a 404 when it is absent, deleted or out of scope. */
-export const requireLead = (db, actor, id) => orNotFound(findVisibleLead(db, actor, id));
+export function requireLead(db, actor, id) {
+  const lead = findVisibleLead(db, actor, id);
+  if (!lead) throw new ApiError(404, 'leads:errors.not_found');
+  return lead;
+}
 
 export function requireRightToDelete(actor, lead) {
   if (!mayDeleteLead(actor, lead)) throw forbidden();

@@ -20,7 +20,8 @@ const CONDITIONS = {
   closedBefore: 'leads.closedAt < @closedBefore',
 };
 
-const using = (index, order = ['leads.seq']) => ({ from: `leads INDEXED BY ${index}`, order });
+const using = (index) => ({ from: `leads INDEXED BY ${index}`, order: ['leads.seq'] });
+const byDate = (index, column, start) => ({ ...using(index), order: [column, 'leads.seq'], start });
 const SEARCH_FIRST = {
   from: 'leadSearch(@match) CROSS JOIN leads ON leads.seq = leadSearch.rowid',
   order: ['leadSearch.rowid'],
@@ -58,9 +59,9 @@ function narrowestIndex(values) {
   if (!has('orgId')) return using('leadsByOwner');
   if (has('lostReason')) return using('leadsByLostReason');
   if (has('closedFrom', 'closedBefore'))
-    return using('leadsByClosedAt', ['leads.closedAt', 'leads.seq']);
+    return byDate('leadsByClosedAt', 'leads.closedAt', values.closedBefore);
   if (has('createdFrom', 'createdBefore'))
-    return using('leadsByCreatedAt', ['leads.createdAt', 'leads.seq']);
+    return byDate('leadsByCreatedAt', 'leads.createdAt', values.createdBefore);
   if (has('statusId', 'statusIds')) return using('leadsByStatus');
   return has('source') ? using('leadsBySource') : null;
 }
@@ -88,7 +89,7 @@ function searchCondition({ readings, match }) {
 
 /**
  * The parts of a query for the leads that a person may see and that match the filters: `from`,
- * `where`, the columns to `order` by, and the `values` to bind.
+ * `where`, the columns to `order` by, any `start` for the first of those, and the `values` to bind.
  */
 export function leadQuery(db, actor, filters) {
   const values = {

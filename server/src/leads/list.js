@@ -1,21 +1,16 @@
-import { hash } from 'node:crypto';
 import { sql } from '../db/sql.js';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
 import { leadQuery } from './filters.js';
 import { presentLeads } from './present.js';
 
-// About half of what the phone gives to saved data.
-const OFFLINE_CHARACTERS = 330_000;
-const OFFLINE_LEADS = 1000;
-
 const newestFirst = (order) => order.map((column) => `${column} DESC`).join(', ');
 
 /** The sort keys of a page of leads. Each ends with the lead's `seq`. */
-function keysOfPage(db, actor, filters, count, cursor) {
-  const { from, where, order, values } = leadQuery(db, actor, filters);
+export function keysOfPage(db, actor, filters, count, cursor) {
+  const { from, where, order, start, values } = leadQuery(db, actor, filters);
   const position = positionOf(
     cursor,
-    order.map(() => NEWEST),
+    order.map(() => start ?? NEWEST),
   );
   return sql(
     db,
@@ -26,7 +21,7 @@ function keysOfPage(db, actor, filters, count, cursor) {
     .all(...position, count, values);
 }
 
-const leadsAt = (db, keys) =>
+export const leadsAt = (db, keys) =>
   presentLeads(
     db,
     keys.map((key) => key.at(-1)),
@@ -45,24 +40,4 @@ export function filteredLeads(db, actor, filters, columns = 'leads.*') {
     db,
     `SELECT ${columns} FROM ${from} WHERE ${where} ORDER BY ${newestFirst(order)}`,
   ).all(values);
-}
-
-function withinBudget(leads) {
-  let room = OFFLINE_CHARACTERS;
-  return leads
-    .map(({ orgId, ownerId, ownerName, deleted, updatedAt, firstContactAt, ...lead }) =>
-      Object.fromEntries(Object.entries(lead).filter(([, value]) => value !== null)),
-    )
-    .filter((lead) => (room -= JSON.stringify(lead).length) >= 0);
-}
-
-/** The copy of a person's own leads that their phone keeps. Open leads get the room first. */
-export function ownLeads({ db }, actor, knownVersion) {
-  const keys = ['open', 'won', 'lost'].flatMap((kind) =>
-    keysOfPage(db, actor, { ownerId: actor.id, kind }, OFFLINE_LEADS + 1),
-  );
-  const items = withinBudget(leadsAt(db, keys.slice(0, OFFLINE_LEADS)));
-  const copy = { items, complete: items.length === keys.length };
-  const version = hash('sha256', JSON.stringify(copy), 'base64url');
-  return version === knownVersion ? { version } : { ...copy, version };
 }

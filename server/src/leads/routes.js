@@ -16,9 +16,10 @@ import { requireLead } from './access.js';
 import { changeLeads } from './bulk.js';
 import leadCount from './countReport.js';
 import { possibleDuplicates } from './duplicates.js';
-import { listLeads, ownLeads } from './list.js';
+import { listLeads } from './list.js';
 import { mergeLeads } from './merge.js';
 import { once } from './once.js';
+import ownLeads from './ownReport.js';
 import { presentLead } from './present.js';
 import { createLead, deleteLead, updateLead } from './service.js';
 import { addNote, listActivities } from './timeline.js';
@@ -51,7 +52,8 @@ export const leadRoutes = [
     method: 'GET',
     path: '/leads/own',
     query: ownLeadsQuery,
-    handle: ({ context, actor, query }) => ownLeads(context, actor, query.version),
+    handle: ({ context, actor, query }) =>
+      context.runReport(ownLeads, { actor, knownVersion: query.version }),
   },
   {
     method: 'GET',

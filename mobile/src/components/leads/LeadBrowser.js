@@ -17,7 +17,7 @@ import { useFiltering } from './useFiltering.js';
 import { useSelection } from './useSelection.js';
 
 /** A whole screen of the leads that match `preset`, to search, filter, export and select from. */
-export default function LeadBrowser({ title, preset, action, empty }) {
+export default function LeadBrowser({ title, preset, selectAll, action, empty }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const { isManager } = useSession();
@@ -29,14 +29,15 @@ export default function LeadBrowser({ title, preset, action, empty }) {
   const isPartial = Boolean(query.hasNextPage || query.isPlaceholderData);
   const counted = useLeadCount(filters, { enabled: isPartial });
   const total = isPartial ? counted.data?.count : items.length;
-  const selection = useSelection(filters, total);
+  const selection = useSelection(filters, total, selectAll);
+  const hasNoLeads = query.isSuccess && !isPartial && total === 0 && !filtering.isNarrowed;
 
   const actions = selection.isActive ? (
     <IconButton icon="close" label={t('select.stop')} onPress={selection.stop} />
   ) : (
     <>
       <IconButton
-        icon="swap-vertical"
+        icon="ellipsis-horizontal"
         label={t(isManager ? 'imports:transfer.title' : 'imports:transfer.exportTitle')}
         onPress={() => setTransferring(true)}
       />
@@ -71,12 +72,7 @@ export default function LeadBrowser({ title, preset, action, empty }) {
       title={selection.isActive ? t('select.count', { count: selection.count }) : title}
       scroll={false}
       actions={actions}
-      toolbar={
-        (items.length > 0 ||
-          filtering.isNarrowed ||
-          !query.isSuccess ||
-          query.isPlaceholderData) && <LeadToolbar filtering={filtering} />
-      }
+      toolbar={!hasNoLeads && <LeadToolbar filtering={filtering} />}
       footer={selection.isActive && <SelectionBar selection={selection} />}
     >
       <PagedList

@@ -19,7 +19,7 @@ export default function LeadRow({ lead, now, checked, ...press }) {
   const format = useFormat();
   const isCheckbox = checked !== undefined;
   const isOverdue = Date.parse(lead.nextReminderAt) < now;
-  const detail = [lead.company, lead.ownerId !== user.id && lead.ownerName].filter(Boolean);
+  const hasValue = lead.value != null;
   return (
     <Card
       testID="lead-row"
@@ -40,19 +40,12 @@ export default function LeadRow({ lead, now, checked, ...press }) {
           <Avatar name={lead.name} />
         )}
         <Stack grow>
-          <Row spread align="flex-start">
-            <Text variant="strong" numberOfLines={2} style={styles.name}>
-              {lead.name}
-            </Text>
-            {lead.value != null && (
-              <Text variant="strong" color="primary">
-                {format.money(lead.value)}
-              </Text>
-            )}
-          </Row>
-          {detail.length > 0 && (
+          <Text variant="strong" numberOfLines={2}>
+            {lead.name}
+          </Text>
+          {(hasValue || Boolean(lead.company)) && (
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {detail.join(' · ')}
+              {[hasValue && format.money(lead.value), lead.company].filter(Boolean).join(' · ')}
             </Text>
           )}
           <Row wrap gap="xs" style={styles.chips}>
@@ -63,6 +56,9 @@ export default function LeadRow({ lead, now, checked, ...press }) {
                 tone={isOverdue ? 'danger' : 'primary'}
                 label={isOverdue ? t('list.overdue') : format.dateTime(lead.nextReminderAt)}
               />
+            )}
+            {lead.ownerId !== user.id && lead.ownerName && (
+              <Chip icon="person-outline" label={lead.ownerName} />
             )}
             {lead.hasQueuedChanges && (
               <Chip tone="warning" icon="cloud-upload-outline" label={t('outbox:pending')} />
@@ -78,6 +74,5 @@ const useStyles = themedStyles(({ colors, spacing }) => ({
   card: { paddingVertical: spacing.md },
   checked: { borderColor: colors.tones.primary.text },
   tick: { width: 42, textAlign: 'center' },
-  name: { flexShrink: 1 },
   chips: { marginTop: spacing.xs },
 }));

@@ -59,7 +59,7 @@ export default function MergeSheet({ lead, duplicates, onClose }) {
             key={other.id}
             leading={<Avatar name={other.name} />}
             title={other.name}
-            detail={[other.company, other.phone, other.email].filter(Boolean).join(' · ')}
+            detail={[other.company, other.phone, other.email].filter(Boolean).join('\n')}
             disabled={merge.isPending}
             onPress={() => choose(other)}
           />

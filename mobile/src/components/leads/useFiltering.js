@@ -12,7 +12,7 @@ export function useFiltering(preset) {
     search,
     setSearch,
     filters: useMemo(() => ({ q, ...chosen, ...preset }), [preset, chosen, q]),
-    isNarrowed: Boolean(q) || Object.values(chosen).some(Boolean),
+    isNarrowed: Boolean(q || search) || Object.values(chosen).some(Boolean),
     choose: (change) => setChosen({ ...chosen, ...change }),
     clear() {
       setSearch('');

@@ -4,8 +4,8 @@ import { useState } from 'react';
  * Which leads of a list are ticked: some by id, or all that match `filters` but for some. `target`
  * says so in the words of POST /leads/bulk.
  */
-export function useSelection(filters, total) {
-  const [saved, setSaved] = useState(null);
+export function useSelection(filters, total = 0, startsWithAll = false) {
+  const [saved, setSaved] = useState(startsWithAll ? { allOf: filters, ids: [] } : null);
   // "All" meant the list as it was. It must not come to mean another list.
   const state = saved?.allOf && saved.allOf !== filters ? { ids: [] } : saved;
   const { allOf, ids = [] } = state ?? {};

@@ -9,7 +9,7 @@ const filtersIn = (params = {}) =>
     Object.entries(params).filter(([name, value]) => value && name in leadFiltersSchema.shape),
   );
 
-/** The leads behind a figure or a person. Its params are a `title` and any list filters. */
+/** The leads behind a figure or a person. Its params are `title`, `selectAll` and any filters. */
 export default function LeadListScreen({ route: { params } }) {
   const { t } = useTranslation('leads');
   const preset = useMemo(() => filtersIn(params), [params]);
@@ -17,6 +17,7 @@ export default function LeadListScreen({ route: { params } }) {
     <LeadBrowser
       title={params?.title ?? t('common:tabs.Leads')}
       preset={preset}
+      selectAll={params?.selectAll}
       empty={
         <EmptyState icon="briefcase-outline" title={t('list.none')} message={t('list.noneHint')} />
       }

@@ -1,0 +1,86 @@
+import { accessibilityFaults } from './support/accessibility.js';
+import { button, choose, fillIn, openTab, tap, text } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { openLead } from './support/leads.js';
+
+test('check 3: a change to Won shows on the timeline and updates the conversion rate', async ({
+  openApp,
+  company,
+}) => {
+  const { admin } = company;
+  await admin.post('/leads', { name: 'Zoë Hart' });
+  await admin.post('/leads', { name: 'Ben Costa' });
+  const page = await openApp(admin, { path: '/reports?section=leads' });
+  const conversion = page.getByRole('group', { name: 'Conversion rate' });
+  await expect(conversion).toContainText('—');
+
+  await openTab(page, 'Leads');
+  await openLead(page, 'Zoë Hart');
+  await choose(page, 'Status', 'Won');
+  await expect(text(page, 'Status changed from New to Won')).toBeVisible();
+  await tap(page, 'Back');
+  await openLead(page, 'Ben Costa');
+  await choose(page, 'Status', 'Lost');
+  await page.getByRole('radio', { name: 'Price' }).click();
+  await tap(page, 'Mark as lost');
+  await expect(text(page, 'Status changed from New to Lost: Price')).toBeVisible();
+  await tap(page, 'Back');
+  await openTab(page, 'Reports');
+  await expect(conversion).toContainText('50%');
+});
+
+test("the phone's own apps open, and one sheet takes a call's outcome and follow-up", async ({
+  openApp,
+  company,
+}) => {
+  const { employee } = company;
+  const { id } = await employee.post('/leads', {
+    name: 'Zoë Hart',
+    phone: '+44 (0)20 7946-0958',
+    email: 'zoe?cc=x@example.com',
+  });
+  const page = await openApp(employee, { path: `/leads/${id}` });
+  const opened = [];
+  await page.exposeFunction('noteOpened', (url) => opened.push(url));
+  await page.evaluate(() => void (window.open = window.noteOpened));
+  for (const way of ['Text', 'Email', 'Call']) await tap(page, way);
+  await expect
+    .poll(() => opened)
+    .toEqual(['sms:+442079460958', 'mailto:zoe%3Fcc%3Dx@example.com', 'tel:+442079460958']);
+
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByRole('radio', { name: 'Voicemail' }).click();
+  await fillIn(page, { Note: 'Try her mobile' });
+  await choose(page, 'Status', 'Contacted');
+  await page.getByRole('radio', { name: 'Tomorrow morning' }).click();
+  await tap(page, 'Save');
+  await expect(text(page, 'Called and left a message Try her mobile')).toBeVisible();
+  await expect(text(page, 'Status changed from New to Contacted')).toBeVisible();
+  expect((await employee.get(`/leads/${id}`)).nextReminderAt).toMatch(/^2027-03-02/);
+});
+
+test('notes and a reassignment reach an open lead live, and deleting asks first', async ({
+  openApp,
+  company,
+}) => {
+  const { admin, employee } = company;
+  const { id } = await employee.post('/leads', { name: 'Zoë Hart' });
+  const phone = await openApp(employee, { path: `/leads/${id}` });
+  const office = await openApp(admin, { path: '/leads' });
+  await openLead(office, 'Zoë Hart');
+  await tap(office, 'Add a note');
+  await fillIn(office, { Note: 'Otto knows her' });
+  await tap(office, 'Save');
+  await expect(text(phone, 'Otto knows her')).toBeVisible();
+  await expect(button(phone, /^Owner/)).toHaveCount(0);
+  expect(await accessibilityFaults(phone)).toEqual([]);
+
+  await choose(office, 'Owner', 'Otto Olsen');
+  await expect(text(office, 'Reassigned from Eve Evans to Otto Olsen')).toBeVisible();
+  await expect(text(phone, 'Not available')).toBeVisible();
+
+  await tap(office, 'Delete lead');
+  await expect(text(office, 'Delete Zoë Hart?')).toBeVisible();
+  await tap(office, 'Delete');
+  await expect(text(office, 'No leads yet')).toBeVisible();
+});
