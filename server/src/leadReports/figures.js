@@ -12,13 +12,13 @@ export const periodOf = (calendar, { from, to }) => ({
 });
 
 /**
- * Adds up, by key, the `{ key, label?, count, valueMilli }` rows that `read(slice)` gives for each
+ * Adds up, by key, the `{ key, label?, count, valueMilli? }` rows that `read(slice)` gives for each
  * won or lost status. Leads count in the period in which they were closed.
  */
 export function outcomesBy(read, statuses, slice) {
   const totals = new Map();
   for (const { id: statusId, kind } of statuses.filter((status) => status.kind !== 'open')) {
-    for (const { key, label, count, valueMilli } of read({
+    for (const { key, label, count, valueMilli = 0 } of read({
       ...slice,
       statusId,
       basis: 'closedAt',
@@ -31,9 +31,13 @@ export function outcomesBy(read, statuses, slice) {
   return [...totals.values()].filter(({ won, lost }) => won + lost > 0);
 }
 
-export const presentOutcome = ({ won = 0, lost = 0, wonMilli = 0 } = {}) => ({
+export const presentOutcome = ({ won, lost }) => ({
   won,
   lost,
   conversionRate: shareOf(won, won + lost),
-  wonValue: fromMilli(wonMilli),
+});
+
+export const presentTotalOutcome = (rows) => ({
+  ...presentOutcome({ won: sumOf(rows, 'won'), lost: sumOf(rows, 'lost') }),
+  wonValue: fromMilli(sumOf(rows, 'wonMilli')),
 });

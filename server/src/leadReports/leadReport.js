@@ -3,18 +3,12 @@ import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
 import { loadCalendar } from '../calendar/calendar.js';
 import { peopleInScope, seesEveryone } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
-import { outcomesBy, periodOf, presentOutcome, sumOf } from './figures.js';
-import { countsByLostReason, talliesByOwner, tallyOf } from './queries.js';
+import { outcomesBy, periodOf, presentOutcome, presentTotalOutcome, sumOf } from './figures.js';
+import { countsByLostReason, countsByOwner, tallyOf } from './queries.js';
 
 const TOP_REASONS = 10;
 
-const mostWonFirst = (a, b) => b.won - a.won || b.wonMilli - a.wonMilli || a.lost - b.lost;
-
-function sliceFor(db, { actor, ownerId, from, to }, now) {
-  const period = (from || to) && periodOf(loadCalendar(db, actor.orgId, now), { from, to });
-  if (ownerId) return { period, ownerIds: [ownerId] };
-  return { period, ownerIds: seesEveryone(actor) ? null : peopleInScope(db, actor) };
-}
+const mostWonFirst = (a, b) => b.won - a.won || a.lost - b.lost;
 
 function readPipeline(db, statuses, slice) {
   const tallies = statuses.map(({ id: statusId, name, kind, color }) => ({
@@ -37,15 +31,14 @@ function readConversion(db, statuses, slice) {
   const bySource = (part) =>
     LEAD_SOURCES.map((source) => ({ key: source, ...tallyOf(db, { ...part, source }) }));
   const rows = outcomesBy(bySource, statuses, slice).sort(mostWonFirst);
-  const [won, lost, wonMilli] = ['won', 'lost', 'wonMilli'].map((field) => sumOf(rows, field));
   return {
-    ...presentOutcome({ won, lost, wonMilli }),
+    ...presentTotalOutcome(rows),
     bySource: rows.map((row) => ({ source: row.key, ...presentOutcome(row) })),
   };
 }
 
 function readOwners(db, statuses, slice) {
-  return outcomesBy((part) => talliesByOwner(db, part), statuses, slice)
+  return outcomesBy((part) => countsByOwner(db, part), statuses, slice)
     .sort(mostWonFirst)
     .map((row) => ({ ownerId: row.key, name: row.label, ...presentOutcome(row) }));
 }
@@ -58,13 +51,15 @@ function readLostReasons(db, statuses, slice) {
     .map(({ label, lost }) => ({ reason: label, count: lost }));
 }
 
-function read(db, query, now) {
-  const statuses = statusesOf(db, query.actor.orgId);
-  const slice = sliceFor(db, query, now);
+function read(db, { actor, ownerId, from, to }, now) {
+  const statuses = statusesOf(db, actor.orgId);
+  const period = (from || to) && periodOf(loadCalendar(db, actor.orgId, now), { from, to });
+  const ownerIds = ownerId ? [ownerId] : peopleInScope(db, actor);
+  const slice = seesEveryone(actor) && !ownerId ? { period } : { period, ownerIds };
   return {
     ...readPipeline(db, statuses, slice),
     ...readConversion(db, statuses, slice),
-    byOwner: readOwners(db, statuses, slice),
+    byOwner: readOwners(db, statuses, { period, ownerIds }),
     lostReasons: readLostReasons(db, statuses, slice),
   };
 }

@@ -8,19 +8,25 @@ const WITHIN_PERIOD = {
   closedAt: 'closedAt >= @startsAt AND closedAt < @endsAt',
 };
 
-// `total` adds whole thousandths exactly and, unlike `sum`, never fails by overflowing.
-const TALLY = 'count(*) AS count, total(valueMilli) AS valueMilli';
-
-function leadsIn({ ownerIds, source, period, basis }, indexForEveryone) {
-  const conditions = [
-    'NOT deleted AND statusId = @statusId',
+const conditionsOf = ({ ownerIds, source, period, basis }) =>
+  [
+    'statusId = @statusId',
     ownerIds && 'ownerId IN (SELECT value FROM json_each(@ownerIds))',
     source && 'source = @source',
     period && WITHIN_PERIOD[basis],
-  ];
-  return `leads INDEXED BY ${ownerIds ? 'leadFiguresByOwner' : indexForEveryone}
-    WHERE ${conditions.filter(Boolean).join(' AND ')}`;
-}
+  ]
+    .filter(Boolean)
+    .join(' AND ');
+
+const leadsIn = (slice, indexForEveryone) =>
+  `leads INDEXED BY ${slice.ownerIds ? 'leadFiguresByOwner' : indexForEveryone}
+   WHERE NOT deleted AND ${conditionsOf(slice)}`;
+
+/** A period's leads are counted one by one. For all time, the running totals hold the answer. */
+const countingFor = (slice, indexForEveryone) =>
+  slice.period
+    ? { count: 'count(*)', rows: leadsIn(slice, indexForEveryone) }
+    : { count: 'total(leadCount)', rows: `leadTotals WHERE ${conditionsOf(slice)}` };
 
 const valuesOf = ({ statusId, ownerIds, source, period }) => ({
   statusId,
@@ -29,15 +35,23 @@ const valuesOf = ({ statusId, ownerIds, source, period }) => ({
   ...period,
 });
 
-export const tallyOf = (db, slice) =>
-  sql(db, `SELECT ${TALLY} FROM ${leadsIn(slice, 'leadFiguresBySource')}`).get(valuesOf(slice));
+export function tallyOf(db, slice) {
+  const index = slice.source ? 'leadFiguresBySource' : 'leadFiguresByCreation';
+  const { count, rows } = countingFor(slice, index);
+  // `total` adds whole thousandths exactly and, unlike `sum`, never fails by overflowing.
+  const tally = sql(db, `SELECT ${count} AS count, total(valueMilli) AS valueMilli FROM ${rows}`);
+  return tally.get(valuesOf(slice));
+}
 
-export const talliesByOwner = (db, slice) =>
-  sql(
+// Counting person by person is faster than grouping, which compares the id on every row.
+export function countsByOwner(db, slice) {
+  const { count, rows } = countingFor({ ...slice, ownerIds: null }, 'leadFiguresByOwner');
+  return sql(
     db,
-    `SELECT ownerId AS key, (SELECT name FROM users WHERE id = ownerId) AS label, ${TALLY}
-     FROM ${leadsIn(slice, 'leadFiguresByOwner')} GROUP BY ownerId`,
+    `SELECT id AS key, name AS label, (SELECT ${count} FROM ${rows} AND ownerId = users.id) AS count
+     FROM users WHERE id IN (SELECT value FROM json_each(@ownerIds))`,
   ).all(valuesOf(slice));
+}
 
 export const countsByLostReason = (db, slice) =>
   sql(

@@ -5,8 +5,8 @@ import { loadCalendar } from '../calendar/calendar.js';
 import { peopleInScope } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
 import { findUsers } from '../users/queries.js';
-import { outcomesBy, periodOf, presentOutcome, shareOf } from './figures.js';
-import { firstContactsOf, remindersDueIn, talliesByOwner } from './queries.js';
+import { outcomesBy, periodOf, presentTotalOutcome, shareOf } from './figures.js';
+import { firstContactsOf, remindersDueIn, tallyOf } from './queries.js';
 
 function attendanceFigures(days) {
   const { present, late, absent, leave, workedMs } = totalDays(days);
@@ -48,17 +48,15 @@ function read(db, { actor, from, to }, now) {
     now,
     summarise: attendanceFigures,
   });
-  const outcomes = outcomesBy((slice) => talliesByOwner(db, slice), statusesOf(db, actor.orgId), {
-    ownerIds: userIds,
-    period,
-  });
-  const outcomeByOwner = new Map(outcomes.map((outcome) => [outcome.key, outcome]));
+  const statuses = statusesOf(db, actor.orgId);
+  const outcomesOf = (userId) =>
+    outcomesBy((slice) => [tallyOf(db, slice)], statuses, { ownerIds: [userId], period });
 
   const rows = findUsers(db, userIds).flatMap((user) => {
     const { id: userId, name, staffNumber, active } = user;
     const figures = {
       ...attendance.get(userId),
-      ...presentOutcome(outcomeByOwner.get(userId)),
+      ...presentTotalOutcome(outcomesOf(userId)),
       ...firstContactsOf(db, user, period),
       ...followUpFigures(remindersDueIn(db, userId, period), calendar, now),
     };

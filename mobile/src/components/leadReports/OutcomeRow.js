@@ -16,14 +16,16 @@ export default function OutcomeRow({ outcome, onOpen }) {
   const format = useFormat();
   return (
     <Row gap="xs">
-      <Stack grow gap="xs" style={styles.rate}>
+      <Stack grow style={styles.conversion}>
+        <Text numberOfLines={2}>{outcome.name}</Text>
         <Row>
-          <Text numberOfLines={2} style={styles.name}>
-            {outcome.name}
+          <Stack grow>
+            <ProgressBar share={outcome.conversionRate} />
+          </Stack>
+          <Text variant="strong" style={styles.rate}>
+            {format.percent(outcome.conversionRate)}
           </Text>
-          <Text variant="strong">{format.percent(outcome.conversionRate)}</Text>
         </Row>
-        <ProgressBar share={outcome.conversionRate} />
       </Stack>
       {Object.entries(TONES).map(([kind, tone]) => {
         const title = `${outcome.name} · ${t(kind)}`;
@@ -49,8 +51,8 @@ export default function OutcomeRow({ outcome, onOpen }) {
 }
 
 const useStyles = themedStyles(({ radii, sizes, spacing }) => ({
-  rate: { marginRight: spacing.sm },
-  name: { flex: 1 },
+  conversion: { marginRight: spacing.sm },
+  rate: { minWidth: sizes.control, textAlign: 'right' },
   count: {
     minWidth: sizes.target,
     alignItems: 'center',
