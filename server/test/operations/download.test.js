@@ -9,11 +9,19 @@ import { ORGANISATION_TABLES } from '../../src/backups/organisationTables.js';
 const LEFT_OUT = [
   'accountCodes',
   'checklists',
+  'expectationStarts',
+  'importedRows',
+  'leadImportDrafts',
+  'leadImportParts',
+  'leadImportRefusals',
+  'leadTotals',
   'leadWrites',
   'leaveDates',
+  'lockedExpectations',
   'mailQueue',
   'notifications',
   'sessions',
+  'unresolvedEvents',
 ];
 
 test("an Admin downloads their organisation's data, without secrets or anyone else's", async (t) => {
