@@ -4,6 +4,9 @@ import { loadEntries, saveEntries } from './savedEntries.js';
 
 const mayYetSucceed = (error) => isTemporary(error) || error.response.status === 401;
 
+// A Wi-Fi sign-in page or a proxy's holding page answers 200 without the server having heard.
+const isWebPage = (answer) => answer.headers['content-type']?.includes('html');
+
 /**
  * The writes that one person has yet to get to one server. Each lane sends one write at a time, in
  * order, and waits for no other lane. A refused write is kept and stepped over.
@@ -15,7 +18,8 @@ export function createOutbox({ storage, accountKey }) {
   let entries = [];
   let line = null;
   let saving = Promise.resolve();
-  const loaded = loadEntries(storage, accountKey).then(show);
+  const reading = loadEntries(storage, accountKey).then(show);
+  const loaded = Promise.allSettled([reading]);
 
   function show(next) {
     entries = next;
@@ -24,7 +28,9 @@ export function createOutbox({ storage, accountKey }) {
 
   function save(next) {
     show(next);
+    // A list that could not be read must not be written over.
     saving = saving
+      .then(() => reading)
       .then(() => saveEntries(storage, accountKey, next))
       .catch(() => line?.onUnsaved());
     return saving;
@@ -47,6 +53,7 @@ export function createOutbox({ storage, accountKey }) {
     if (!line) return;
     try {
       const answer = await line.api.request({ method: entry.method, url: entry.path, data });
+      if (isWebPage(answer)) return;
       await line?.onAnswer(entry, answer.data);
       if (line) await discard(entry.id);
     } catch (error) {

@@ -1,6 +1,7 @@
 import { publish } from '../notifications/publish.js';
 import { viewersOf } from '../scope.js';
 import { activeAdminIds, activeSupervisorId } from '../users/queries.js';
+import { findEvent } from './queries.js';
 
 /** Refreshes every screen that shows the person's attendance. */
 export const publishAttendance = (context, actor, userId, notice) =>
@@ -22,7 +23,8 @@ export function announceTap(context, actor, calendar, { event, days, place }) {
   const { date, review } = place;
   // The day has one notice, and a queued tap may arrive after the taps that followed it.
   const lastSession = days.find((day) => day.date === date).sessions.at(-1);
-  const latest = review ? event : (lastSession.out ?? lastSession.in);
+  const { id } = review ? event : (lastSession.out ?? lastSession.in);
+  const latest = id === event.id ? event : findEvent(context.db, id);
   const { workplace, metresAway } = latest;
   const { time } = calendar.wallClock(latest.at);
   const supervisorId = activeSupervisorId(context.db, actor.teamId);

@@ -1,12 +1,12 @@
 import { pairEvents } from '@punchline/rules/attendance/sessions';
 import { addDays } from '@punchline/rules/time';
-import { eventsBetween } from './queries.js';
+import { eventsToPair } from './queries.js';
 
 /** A person's calendar days, both ends included, each with its `sessions` and `flagged`. */
 export function pairedDays(db, calendar, userId, from, to) {
   // A session may end on the day after it began, so the days on either side are read too.
   const days = calendar.daysOf(userId, addDays(from, -1), addDays(to, 1));
-  const pairs = pairEvents(days, eventsBetween(db, userId, days[0].startsAt, days.at(-1).endsAt));
+  const pairs = pairEvents(days, eventsToPair(db, userId, days[0].startsAt, days.at(-1).endsAt));
   return days.slice(1, -1).map((day, index) => ({ ...day, ...pairs[index + 1] }));
 }
 

@@ -37,6 +37,14 @@ export const eventsBetween = (db, userId, from, until) =>
     'SELECT * FROM clockEvents WHERE userId = ? AND at >= ? AND at < ? AND voided = 0 ORDER BY at',
   ).all(userId, from, until);
 
+/** Only what pairing reads, since it runs with every tap. */
+export const eventsToPair = (db, userId, from, until) =>
+  sql(
+    db,
+    `SELECT id, type, at, held, confirmed FROM clockEvents
+     WHERE userId = ? AND at >= ? AND at < ? AND voided = 0 ORDER BY at`,
+  ).all(userId, from, until);
+
 export const eventsBefore = (db, { userId, since, position: [at, id], count }) =>
   sql(
     db,

@@ -63,7 +63,7 @@ function voidRival(context, calendar, event) {
   if (rival?.type !== event.type || rival.at < days[1].startsAt) {
     throw ruleBroken('corrections:errors.no_clock_in');
   }
-  const steps = makeVoid(context, calendar, { event: rival });
+  const steps = makeVoid(context, calendar, { event: findEvent(context.db, rival.id) });
   const hasAnother = placeOf(context.db, calendar, event).review === 'out_of_order';
   return hasAnother ? [...steps, ...voidRival(context, calendar, event)] : steps;
 }
@@ -72,6 +72,7 @@ function confirm(context, calendar, { event }) {
   const { db } = context;
   const { date, review } = placeOf(db, calendar, event);
   if (!review) throw conflict('corrections:errors.not_under_review');
+  if (event.at > context.clock()) throw ruleBroken('corrections:errors.still_ahead');
   const voided = review === 'out_of_order' ? voidRival(context, calendar, event) : [];
   const confirmed = { ...event, held: null, confirmed: Number(review === 'after_day_end') };
   updateEvent(db, confirmed);

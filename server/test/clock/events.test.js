@@ -87,7 +87,9 @@ test('C6: a queued tap over 5 minutes ahead or 7 days behind is kept but not cou
   assert.equal((await queued('out', '02T09:00')).body.review, null);
 
   assert.equal((await queued('in', '09T09:05')).body.review, null);
-  assert.equal((await queued('out', '09T09:06')).body.review, 'future_time');
+  const early = (await queued('out', '09T09:06')).body;
+  assert.equal(early.review, 'future_time');
+  assert.equal((await correct({ eventId: early.id, confirm: true })).status, 422);
   assert.equal((await online('out', '09T09:06:01')).status, 201);
 });
 

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { createMemoryStorage } from '@punchline/dev/testing/memoryStorage.js';
 import { tapClock } from '@punchline/mobile/src/outbox/clockTap.js';
@@ -82,4 +84,33 @@ test('a phone with full storage says so, and still sends the tap', async (t) => 
   await tap(open(employee, { onUnsaved }), 'in');
   assert.ok(onUnsaved.mock.callCount() > 0);
   assert.equal((await eventsOf(employee)).length, 1);
+});
+
+test('stored taps that could not be read are not written over, and go at the next launch', async (t) => {
+  const { open, tap, storage, faults, clock, eventsOf, employee } = await phoneFor(t);
+  faults.add({ fail: 'request', times: 1 });
+  const firstLaunch = open();
+  await tap(firstLaunch, 'in');
+  firstLaunch.close();
+
+  clock.advance(24 * HOUR);
+  t.mock.method(storage, 'getItem', () => Promise.reject(new Error('busy')), { times: 1 });
+  await tap(open(), 'in');
+  await open().drain();
+  assert.deepEqual(
+    (await eventsOf(employee)).map(({ source }) => source),
+    ['online', 'queued'],
+  );
+});
+
+test('a web page that answers in the server’s place does not count as delivery', async (t) => {
+  const portal = createServer((request, response) =>
+    response.setHeader('Content-Type', 'text/html').end('<h1>Guest Wi-Fi</h1>'),
+  ).listen(0, '127.0.0.1');
+  t.after(() => portal.close());
+  await once(portal, 'listening');
+  const url = `http://127.0.0.1:${portal.address().port}`;
+  const outbox = openOutbox({ url, storage: createMemoryStorage(), person: { id: 'eve' } });
+  await tapClock({ outbox, location: NO_LOCATION }, 'in');
+  assert.equal(outbox.entries()[0].state, 'pending');
 });

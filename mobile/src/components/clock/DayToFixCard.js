@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import OutboxRow from '../outbox/OutboxRow.js';
 import Card from '../ui/Card.js';
 import ListRow from '../ui/ListRow.js';
 
@@ -16,7 +17,9 @@ export default function DayToFixCard({ day: { date, flagged } }) {
         title={t(flagged.length > 0 ? 'tapUnderReview' : 'causes.missing_clock_out')}
         detail={format.nearDay(date)}
         onPress={() => navigation.navigate('Day', { date })}
-      />
+      >
+        <OutboxRow entry={flagged.at(-1)?.event.entry} />
+      </ListRow>
     </Card>
   );
 }
