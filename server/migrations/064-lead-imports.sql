@@ -40,12 +40,19 @@ CREATE TABLE leadImportRefusals (
   PRIMARY KEY (importId, line)
 ) STRICT;
 
--- Who each imported row was, so that it is still known after its lead has been edited.
-CREATE TABLE importedRows (
-  fingerprint TEXT NOT NULL,
+-- What an imported lead was before an edit, so that its row is still known in the next import.
+CREATE TABLE formerLeadDetails (
+  searchText TEXT NOT NULL,
+  emailKey TEXT NOT NULL,
   leadSeq INTEGER NOT NULL REFERENCES leads (seq),
-  PRIMARY KEY (fingerprint, leadSeq)
+  PRIMARY KEY (searchText, emailKey, leadSeq)
 ) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER keepFormerLeadDetails AFTER UPDATE OF searchText, emailKey ON leads
+WHEN old.importId IS NOT NULL
+BEGIN
+  INSERT OR IGNORE INTO formerLeadDetails VALUES (old.searchText, ifnull(old.emailKey, ''), old.seq);
+END;
 
 CREATE INDEX leadsByImport ON leads (importId, seq, ownerId)
   WHERE deleted = 0 AND importId IS NOT NULL;

@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { MANAGERS } from '@punchline/rules/schemas/people';
 import { announce } from '../leads/notices.js';
 import { storeLeads } from '../leads/store.js';
 import { peopleInScope } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
 import { activeUserIds, findUser } from '../users/queries.js';
-import { importedByOwner, rememberRows } from './leadQueries.js';
+import { importedByOwner } from './leadQueries.js';
 import { announceImport, ownerNotices } from './notices.js';
 import {
   addToCounts,
@@ -23,8 +24,11 @@ function placeLeads(db, record, importer, leads) {
   const firstOpen = statuses.find(({ kind }) => kind === 'open');
   const inScope = new Set(peopleInScope(db, importer));
   const active = new Set(activeUserIds(db, record.orgId));
+  // Ids that start alike share index pages, which leaves far less to write for each chunk.
+  const idPrefix = randomUUID().slice(0, 6);
   return leads.map(({ statusId, ownerId, ...lead }) => ({
     ...lead,
+    id: idPrefix + randomUUID().slice(idPrefix.length),
     orgId: record.orgId,
     createdBy: importer.id,
     importId: record.id,
@@ -45,14 +49,10 @@ const storeChunk = (context, record, chunk) =>
       rows.filter((row) => row.verdict === verdict),
     );
     const leads = fresh.map((row) => row.lead);
-    const stored = storeLeads(context, placeLeads(db, record, importer, leads), {
+    storeLeads(context, placeLeads(db, record, importer, leads), {
       key: 'imports:timeline.imported',
       params: { filename: record.filename },
     });
-    rememberRows(
-      db,
-      stored.map(({ seq }, index) => [fresh[index].fingerprint, seq]),
-    );
     for (const row of [...duplicates, ...invalid]) insertRefusal(db, record.id, row);
     addToCounts(db, record.id, {
       created: fresh.length,

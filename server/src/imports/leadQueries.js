@@ -1,22 +1,15 @@
 import { sql } from '../db/sql.js';
 
-export const wasImported = (db, orgId, fingerprint, ownerIds) =>
+/** Whether an imported lead had these details before someone edited them. */
+export const wasImportedAs = (db, orgId, { searchText, email }, ownerIds) =>
   sql(
     db,
-    `SELECT ownerId FROM importedRows CROSS JOIN leads ON leads.seq = leadSeq
-     WHERE fingerprint = ? AND orgId = ? AND deleted = 0`,
+    `SELECT ownerId FROM formerLeadDetails former CROSS JOIN leads ON leads.seq = leadSeq
+     WHERE former.searchText = ? AND former.emailKey = ? AND orgId = ? AND deleted = 0`,
   )
     .pluck()
-    .all(fingerprint, orgId)
+    .all(searchText, email?.toLowerCase() ?? '', orgId)
     .some((ownerId) => !ownerIds || ownerIds.includes(ownerId));
-
-/** `rows` are `[fingerprint, leadSeq]`. */
-export const rememberRows = (db, rows) =>
-  sql(
-    db,
-    `INSERT INTO importedRows (fingerprint, leadSeq)
-     SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
-  ).run(JSON.stringify(rows));
 
 /** An import's remaining leads after `seq`. One is `untouched` until someone works on it. */
 export const importedLeadsAfter = (db, importId, seq, count) =>

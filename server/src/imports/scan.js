@@ -7,7 +7,7 @@ import { peopleInScope, seesEveryone } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
 import { findUsers } from '../users/queries.js';
 import { tooLarge } from './file/limits.js';
-import { wasImported } from './leadQueries.js';
+import { wasImportedAs } from './leadQueries.js';
 import { CHUNK_ROWS, pause } from './pacing.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
@@ -57,8 +57,8 @@ export async function scanFile(context, importer, { bytes, mapping, skip = 0 }, 
 /** Marks the rows that are leads already. A lead outside the importer's scope is never noticed. */
 export function markKnownLeads(db, importer, rows) {
   const ownerIds = seesEveryone(importer) ? undefined : peopleInScope(db, importer);
-  const isKnown = ({ lead, fingerprint }) =>
-    wasImported(db, importer.orgId, fingerprint, ownerIds) ||
+  const isKnown = ({ lead, searchText }) =>
+    wasImportedAs(db, importer.orgId, { searchText, email: lead.email }, ownerIds) ||
     findSameLead(db, importer.orgId, lead, { ownerIds });
   return rows.map((row) => (row.lead && isKnown(row) ? { ...row, ...ALREADY_A_LEAD } : row));
 }

@@ -33,6 +33,14 @@ test('importing a file twice adds nothing, even after its leads were edited', as
   assert.deepEqual(await importCounts(admin, file), [1, 2, 0]);
 });
 
+test('namesakes are different leads unless they share a phone or an email', async (t) => {
+  const { admin } = await companyFor(t);
+  const file = 'Name,Email\nAnn,one@example.com\nAnn,two@example.com\nANN,One@example.com\n';
+  assert.deepEqual(await importCounts(admin, file), [2, 1, 0]);
+  await admin.patch(`/leads/${(await leadsOf(admin))[0].id}`, { email: 'new@example.com' });
+  assert.deepEqual(await importCounts(admin, `${file}Ann,three@example.com\n`), [1, 3, 0]);
+});
+
 test("A6: an import neither notices nor names what is outside the importer's scope", async (t) => {
   const { admin, supervisor, employee, outsider } = await companyFor(t);
   const file = 'Name,Email,Owner\nAnn,ann@example.com,Otto Olsen\n';

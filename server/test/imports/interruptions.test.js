@@ -66,7 +66,7 @@ test('an import that fails says so, and importing the file again adds the rest',
   const { admin, db } = await companyFor(t, { environment: { LOG_LEVEL: 'silent' } });
   const id = await startImporting(db, admin);
   db.exec(
-    "CREATE TRIGGER fault BEFORE INSERT ON importedRows BEGIN SELECT raise(FAIL, 'full'); END",
+    "CREATE TRIGGER fault BEFORE INSERT ON leadImportRefusals BEGIN SELECT raise(FAIL, 'full'); END",
   );
   const { state, created } = await settledImport(admin, id);
   assert.equal(state, 'failed');

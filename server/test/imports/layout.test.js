@@ -28,6 +28,10 @@ test('leads that resemble a footer are kept, and repeated headings are not', asy
   assert.deepEqual(await namesIn(file), ['Total Fitness', 'Printed Tees', 'Ann Lee']);
 });
 
+test('a total is skipped in any column, and so is a ruled line', async () => {
+  assert.deepEqual(await namesIn('Value,Name\n-----,----\n40,Ann\nUSD 40,TOTAL\n'), ['Ann']);
+});
+
 test('a single column may hold commas', async () => {
   assert.deepEqual(await namesIn('Name\nLee, Ann\nYang, Bo\n'), ['Lee, Ann', 'Yang, Bo']);
 });

@@ -67,6 +67,11 @@ test('phones and emails lose only what is around them', async () => {
   });
 });
 
+test('statuses and sources are matched however they are typed', async () => {
+  await assertReads('Deal stage', 'statusId', { 'CONTACTED.': 'contacted', closed_won: 'won' });
+  await assertReads('lead_source', 'source', { 'Walk-In': 'walk_in', 'Página web': 'web' });
+});
+
 test('what cannot be read refuses its row, with the cause', async () => {
   const cases = [
     ['Phone', '1.31256E+10', 'imports:causes.rounded'],

@@ -87,7 +87,7 @@ const wordsOf = (heading) =>
 /** Drops the record's type from "Deal - Value", and the unit from "Value (USD)". */
 const coreOf = (heading) =>
   heading
-    .replace(/^(?:deal|lead|person|contact|trato|persona) - /i, '')
+    .replace(/^(?:deal|lead|person|contact|trato|persona)[ _:-]+/i, '')
     .replace(/[([].*[)\]]|[ _](?:in )?(?:usd|eur|gbp|inr|mxn|cad|aud)$/i, '');
 
 /** `{ field, rank }` for a known heading. One that is `loose` must be borne out by its cells. */

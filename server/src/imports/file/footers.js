@@ -13,13 +13,20 @@ const SMALL_PRINT = new RegExp(
     '^\\(?[\\d,.]+ (?:rows?|records?|leads|registros|filas)\\b',
   ].join('|'),
 );
+const HAS_WORD = /[\p{L}\p{M}]{2}/u;
+const CURRENCY_CODE = /\b(?:[A-Z]{3}|Rs)\b(?=.*\d)|(?<=\d) ?[A-Z]{3}$/;
 
-/** A total, or a line of a report's small print. */
+/** A ruled line, a total beside its figures, or a line of a report's small print. */
 export function isRemark(row) {
   const texts = filledTexts(row);
-  const opening = fold(texts[0]);
-  const fits = TOTAL.test(opening) || (texts.length <= 2 && SMALL_PRINT.test(opening));
-  return fits && !hasContact(row);
+  if (!texts.some((text) => /[\p{L}\p{N}]/u.test(text))) return true;
+  const worded = texts.filter((text) =>
+    HAS_WORD.test(text.slice(0, 40).replace(CURRENCY_CODE, '')),
+  );
+  if (worded.length === 0 || worded.length > 2) return false;
+  const opening = fold(worded[0]);
+  const isTotal = worded.length === 1 && TOTAL.test(opening);
+  return (isTotal || SMALL_PRINT.test(opening)) && !hasContact(row);
 }
 
 /** The closing lines of a report: single cells that stand apart, with a remark among them. */

@@ -8,6 +8,7 @@ import { headingScore, highest } from './headingRow.js';
 import { MARGIN_ROWS, tooLarge } from './limits.js';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
+const OPENING_CHARACTERS = 100_000;
 const MOST_ROWS = IMPORT_LIMITS.rows + 2 * MARGIN_ROWS;
 
 /** Undoes what programs add so that a spreadsheet leaves a cell alone: '+44… and ="0123". */
@@ -34,7 +35,7 @@ export function readText(bytes) {
   const rows = [];
   let line = 0;
   Papa.parse(text, {
-    delimiter: separatorOf(text),
+    delimiter: separatorOf(text.slice(0, OPENING_CHARACTERS)),
     newline: '\n',
     step({ data, errors }) {
       const row = { line: ++line, cells: data.map(unguarded) };

@@ -1,11 +1,12 @@
+import { searchTextOf } from '@punchline/rules/leadSearch';
 import { columnQuestions, mapColumns } from '../columns/mapColumns.js';
 import { filledTexts, textOf } from '../file/cells.js';
 import { readTable } from '../file/readTable.js';
 import { signsOf } from '../values/amounts.js';
 import { settleConventions } from '../values/conventions.js';
 import { createMatcher } from '../values/words.js';
-import { createRepeatFinder, fingerprintOf } from './identity.js';
 import { createRowReader } from './readRow.js';
+import { createRepeatFinder } from './repeats.js';
 
 const MOST_SKIPPED_SHOWN = 20;
 const excerpt = (text = '') => text.slice(0, 120);
@@ -36,7 +37,7 @@ function* judgeRows(rows, readRow, country) {
     else if (earlier) {
       const repeat = { key: 'imports:causes.repeat', params: { line: earlier } };
       yield { ...row, verdict: 'duplicate', causes: [repeat] };
-    } else yield { ...row, verdict: 'new', lead, fingerprint: fingerprintOf(lead) };
+    } else yield { ...row, verdict: 'new', lead, searchText: searchTextOf(lead) };
   }
 }
 

@@ -18,8 +18,10 @@ const KINDS = {
   lost: /^(?:(?:closed ?)?lost(?: lead)?|(?:cerrado )?perdid[oa]|हारी)$/,
 };
 
+const keyOf = (text) => fold(text.replace(/[_-]|[.!]$/g, ' '));
+
 function meaningIn(patterns, text) {
-  const words = fold(text).replace(/[\s_-]+/g, ' ');
+  const words = keyOf(text);
   return Object.keys(patterns).find((name) => patterns[name].test(words));
 }
 
@@ -33,16 +35,16 @@ export const kindOf = (text) => meaningIn(KINDS, text);
 export function createMatcher(records, chosen = {}) {
   const known = new Map();
   for (const { id, names } of records) {
-    for (const key of new Set(names.map(fold))) known.set(key, known.has(key) ? null : id);
+    for (const key of new Set(names.map(keyOf))) known.set(key, known.has(key) ? null : id);
   }
-  const picked = new Map(Object.entries(chosen).map(([word, id]) => [fold(word), id]));
+  const picked = new Map(Object.entries(chosen).map(([word, id]) => [keyOf(word), id]));
   const unknown = new Map();
 
   return {
     /** Gives `{ id, isFallback }`. */
     match(text, fallbackId) {
       const word = text.slice(0, LONGEST_WORD);
-      const key = fold(word);
+      const key = keyOf(word);
       const id = picked.get(key) ?? known.get(key);
       if (!known.get(key)) {
         if (!unknown.has(key)) unknown.set(key, { word, count: 0, id: id ?? fallbackId });

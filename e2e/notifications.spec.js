@@ -1,0 +1,35 @@
+import { tap, text } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+test('a tap on a notification opens its record, or says that it is gone', async ({
+  openApp,
+  company,
+}) => {
+  const { admin, supervisor, employee } = company;
+  await admin.post('/leads', {
+    name: 'Zoë Hart',
+    notes: 'Two bay windows',
+    ownerId: supervisor.id,
+  });
+  const gone = await admin.post('/leads', { name: 'Bo Yang', ownerId: supervisor.id });
+  await admin.delete(`/leads/${gone.id}`);
+  await employee.post('/clock-events', { type: 'in', clientId: 'tap', source: 'online' });
+  await employee.post('/leave-requests', {
+    type: 'annual',
+    start: '2027-03-08',
+    end: '2027-03-09',
+    reason: 'Moving house',
+  });
+
+  const page = await openApp(supervisor, { path: '/notifications' });
+  for (const [notice, shown] of [
+    [/gave you the lead Zoë Hart/, 'Two bay windows'],
+    [/gave you the lead Bo Yang/, 'Not available'],
+    [/Eve Evans.* clocked in/, 'Present'],
+    [/Eve Evans.* leave/, 'Moving house'],
+  ]) {
+    await tap(page, notice);
+    await expect(text(page, shown)).toBeVisible();
+    await tap(page, 'Back');
+  }
+});
