@@ -117,6 +117,22 @@ test('C5: after midnight the clock asks whether this is yesterday’s end or tod
   await expect(text(page, 'After the day ended')).toBeVisible();
 });
 
+test('C6: a second phone that had not heard of the clock-in says so', async ({
+  openApp,
+  company: { employee },
+  setTime,
+}) => {
+  const page = await openApp(employee);
+  await expect(button(page, 'Clock in')).toBeVisible();
+  await page.route('**/clock', (route) => route.abort());
+  await employee.post('/clock-events', { type: 'in', source: 'online', clientId: 'first phone' });
+  await setTime('2027-03-01T08:30:00Z');
+  await tap(page, 'Clock in');
+  await expect(text(page, 'You are already clocked in.')).toBeVisible();
+  await expect(text(page, 'Pending sync')).toBeHidden();
+  expect(await eventsOf(employee)).toHaveLength(1);
+});
+
 test('a device alert nudges someone who is still clocked in after their shift', async ({
   openApp,
   company: { admin, employee },

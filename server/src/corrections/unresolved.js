@@ -3,8 +3,6 @@ import { loadCalendar } from '../calendar/calendar.js';
 import { pairedDays } from '../clock/pairing.js';
 import { clearUnresolved, insertUnresolved, spansOfEvents } from './unresolvedQueries.js';
 
-export { unresolvedBetween } from './unresolvedQueries.js';
-
 function unresolvedOn({ date, endsAt, sessions, flagged }) {
   const found = flagged.map(({ event, cause }) => ({ date, eventId: event.id, cause, dueAt: 0 }));
   const last = sessions.at(-1);

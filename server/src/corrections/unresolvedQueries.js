@@ -1,7 +1,6 @@
 import { sql } from '../db/sql.js';
 
 const DUE = `users JOIN unresolvedEvents ON userId = users.id WHERE orgId = @orgId AND dueAt <= @now`;
-const COLUMNS = 'eventId, userId, name, date, cause';
 
 export const clearUnresolved = (db, userId, from, to) =>
   sql(db, 'DELETE FROM unresolvedEvents WHERE userId = ? AND date BETWEEN ? AND ?').run(
@@ -15,19 +14,10 @@ export const insertUnresolved = (db, item) =>
     item,
   );
 
-/** Missing clock-outs and events under review, both ends included, oldest first. */
-export const unresolvedBetween = (db, { orgId, from, to, now }) =>
-  sql(db, `SELECT ${COLUMNS} FROM ${DUE} AND date BETWEEN @from AND @to ORDER BY date, name`).all({
-    orgId,
-    from,
-    to,
-    now,
-  });
-
 export const unresolvedBefore = (db, { orgId, now, position: [date, eventId], count }) =>
   sql(
     db,
-    `SELECT ${COLUMNS} FROM ${DUE} AND (date, eventId) < (@date, @eventId)
+    `SELECT eventId, userId, name, date, cause FROM ${DUE} AND (date, eventId) < (@date, @eventId)
      ORDER BY date DESC, eventId DESC LIMIT @count`,
   ).all({ orgId, now, date, eventId, count });
 

@@ -28,7 +28,7 @@ test('C8: an Admin adds, changes and voids, and the person sees the original, wh
     [march('01T09:30'), 'Ada Admin', march('02T08:00'), 'Was at a customer'],
   );
   assert.match((await employee.get('/notifications')).items[0].text, /voided your clock-out/);
-  assert.match((await admin.get('/audit')).items[1].text, /clock-in of .*9:30.* to .*9:00/);
+  assert.match((await admin.get('/audit-log')).items[1].text, /clock-in of .*9:30.* to .*9:00/);
 });
 
 test('C8: a correction needs an Admin, a reason, a past time and a record of their own', async (t) => {

@@ -19,7 +19,7 @@ export default function RequestCard({ request, withPerson }) {
   const { t } = useTranslation('corrections');
   const format = useFormat();
   const { user } = useSession();
-  const [rejectedId, setRejectedId] = useState(null);
+  const [rejected, setRejected] = useState(null);
   const { id, status, reviewerName, reviewNote } = request;
   const approve = useDecideRequest(id, 'approve');
   const cancel = useDecideRequest(id, 'cancel');
@@ -36,7 +36,7 @@ export default function RequestCard({ request, withPerson }) {
         <ReviewButtons
           busy={approve.isPending}
           onApprove={() => approve.mutate()}
-          onReject={() => setRejectedId(id)}
+          onReject={() => setRejected(request)}
         />
       )}
       {status === 'pending' && request.userId === user.id && (
@@ -48,7 +48,7 @@ export default function RequestCard({ request, withPerson }) {
           onPress={() => cancel.mutate()}
         />
       )}
-      {rejectedId && <RejectRequestSheet id={rejectedId} onClose={() => setRejectedId(null)} />}
+      {rejected && <RejectRequestSheet request={rejected} onClose={() => setRejected(null)} />}
     </Card>
   );
 }
