@@ -1,6 +1,6 @@
 import { askForLeave, grantLeave } from '@punchline/dev/testing/leave.js';
 import { accessibilityFaults } from './support/accessibility.js';
-import { button, choose, fillIn, openFromMore, tap, text } from './support/actions.js';
+import { button, fillIn, openFromMore, tap, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const daysLeft = (page, days) =>
@@ -87,7 +87,8 @@ test('the approval card and the leave calendar show who is out', async ({
   await tap(page, /March 12/);
   await expect(people).toHaveText([/Eve Evans/]);
   await tap(page, 'Whole month');
-  await choose(page, 'Team', 'Fitting');
+  await tap(page, 'Choose a team');
+  await page.getByRole('radio', { name: 'Fitting' }).click();
   await expect(people).toHaveText([/Finn Fox/]);
   await people.click();
   await expect(text(page, 'Approved by Ada Admin')).toBeVisible();

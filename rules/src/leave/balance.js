@@ -25,17 +25,19 @@ function firstYearDays(yearlyDays, joinedOn) {
   return Math.min(yearlyDays, Math.round((2 * yearlyDays * months) / MONTHS) / 2);
 }
 
-function carriedInto(account, year, cap) {
+function carriedInto(account, year, cap, previous) {
   if (!cap || year <= yearOf(account.joinedOn)) return 0;
-  return Math.min(cap, Math.max(0, balanceOf(account, year - 1).remaining));
+  const { remaining } = previous ?? balanceOf(account, year - 1);
+  return Math.min(cap, Math.max(0, remaining));
 }
 
-export function balanceOf(account, year) {
+/** `previous`, the balance of the year before, is worked out if it is needed and not given. */
+export function balanceOf(account, year, previous) {
   const { yearlyDays, carryOverCap, prorateFirstYear } = account.termsIn(year);
   const firstYear = yearOf(account.joinedOn);
   const isProrated = prorateFirstYear && year === firstYear;
   const earned = isProrated ? firstYearDays(yearlyDays, account.joinedOn) : yearlyDays;
-  const carriedOver = carriedInto(account, year, carryOverCap);
+  const carriedOver = carriedInto(account, year, carryOverCap, previous);
   const adjusted = account.adjustedIn(year);
   const allowance = sumDays([earned, carriedOver, adjusted]);
   const approved = account.approvedIn(year);
@@ -63,9 +65,11 @@ export function overdrawnYear(account, dates, lastBookedYear) {
     approvedIn: (year) => account.approvedIn(year) + countDays(dates, year),
   };
   const lastYear = Math.max(yearOf(dates.at(-1).date), lastBookedYear);
+  let before, after;
   for (let year = yearOf(dates[0].date); year <= lastYear; year++) {
-    if (balanceOf(charged, year).remaining < Math.min(0, balanceOf(account, year).remaining))
-      return year;
+    before = balanceOf(account, year, before);
+    after = balanceOf(charged, year, after);
+    if (after.remaining < Math.min(0, before.remaining)) return year;
   }
   return null;
 }

@@ -86,3 +86,11 @@ test('each change to a balance or the policy is in the audit log', async (t) => 
     ],
   );
 });
+
+test('leave booked for after someone is deactivated is not charged or shown as out', async (t) => {
+  const { employee, admin } = await companyFor(t);
+  await grantLeave(admin, employee, '2027-03-08', '2027-03-12');
+  await admin.patch(`/users/${employee.id}`, { active: false });
+  assert.equal((await admin.get(`/leave-balance?userId=${employee.id}`)).remaining, 20);
+  assert.deepEqual((await admin.get('/leave-calendar?month=2027-03')).rows, []);
+});

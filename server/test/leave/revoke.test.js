@@ -49,3 +49,17 @@ test('V6: revoking takes an Admin, a reason and days that are still leave', asyn
   assert.deepEqual(await revoke({ start: '2027-03-12' }), [200, undefined]);
   assert.deepEqual(await revoke({ start: '2027-03-12' }), [409, 'already_revoked']);
 });
+
+test('V6: no reason appears in an export or a notification', async (t) => {
+  const { employee, admin } = await companyFor(t);
+  const leave = await grantLeave(admin, employee, '2027-03-01', '2027-03-02', { reason });
+  await act(admin, 'revoke', leave, { start: '2027-03-02', reason });
+  const texts = [
+    await admin.get('/reports/attendance?month=2027-03&format=csv'),
+    await admin.get('/reports/payroll?from=2027-03-01&to=2027-03-31&format=csv&layout=days'),
+    JSON.stringify([await admin.get('/notifications'), await employee.get('/notifications')]),
+  ];
+  for (const text of texts.map(String)) {
+    assert.deepEqual([text.includes('Eve Evans'), text.includes(reason)], [true, false]);
+  }
+});

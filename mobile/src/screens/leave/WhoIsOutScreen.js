@@ -2,10 +2,12 @@ import { monthOf } from '@punchline/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveCalendar } from '../../api/leave.js';
+import { useTeams } from '../../api/people.js';
 import MonthStepper from '../../components/attendance/MonthStepper.js';
 import OutCalendarCard from '../../components/leave/OutCalendarCard.js';
 import OutRow from '../../components/leave/OutRow.js';
-import TeamFilter from '../../components/leave/TeamFilter.js';
+import TeamFilterButton from '../../components/reports/TeamFilterButton.js';
+import Chip from '../../components/ui/Chip.js';
 import EmptyState from '../../components/ui/EmptyState.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
@@ -17,19 +19,24 @@ export default function WhoIsOutScreen() {
   const { t } = useTranslation('leave');
   const format = useFormat();
   const [{ month, date }, setShown] = useState({ month: monthOf(format.today()) });
-  const [teamId, setTeamId] = useState(null);
+  const [teamId, setTeamId] = useState();
+  const team = useTeams().data?.find(({ id }) => id === teamId);
   const calendar = useLeaveCalendar({ month, teamId });
   const rows = calendar.data?.rows ?? [];
   const wholeMonth = { label: t('out.wholeMonth'), onPress: () => setShown({ month }) };
   return (
-    <Screen title={t('out.title')} scroll={false}>
+    <Screen
+      title={t('out.title')}
+      scroll={false}
+      actions={<TeamFilterButton teamId={teamId} onChange={setTeamId} />}
+    >
       <PagedList
         query={calendar}
         items={rows.filter(({ dates }) => !date || dates.includes(date))}
         keyOf={({ requestId }) => requestId}
         header={
           <Stack gap="lg">
-            <TeamFilter value={teamId} onChange={setTeamId} />
+            {team && <Chip tone="primary" icon="people" label={team.name} />}
             <MonthStepper month={month} onChange={(next) => setShown({ month: next })} />
             <OutCalendarCard
               month={month}
