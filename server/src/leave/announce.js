@@ -6,7 +6,7 @@ export const wordsFor = ({ type, start, end }) => ({
   type: `leave:types.${type}`,
   start,
   end,
-  context: start === end ? 'day' : 'range',
+  ...(start === end && { context: 'day' }),
 });
 
 /** Tells the requester what `actor` did, or the reviewers if the actor is the requester. */
