@@ -130,3 +130,22 @@ test('amounts in any local style are read exactly or asked about', () =>
     ),
     { seed: 7, numRuns: 200 },
   ));
+
+test('whatever the cells hold, each row becomes a lead or is refused', () => {
+  const headings = ['Name', 'Phone', 'Email', 'Value', 'Created', 'Closed', 'Status', 'Owner'];
+  const scraps = ['1', '02', '13', '250', '2027', '.', ',', '/', '-', ':', ' ', '@', '$', 'e', 'k'];
+  const cell = fc.oneof(
+    fc.string({ unit: fc.constantFrom(...scraps), maxLength: 8 }),
+    fc.string({ unit: 'grapheme' }),
+    fc.constantFrom('Won', '__proto__', '01/02/2027', '1/2/2027 25:00', '2027-01-04 9:00 +99'),
+  );
+  const cells = fc.array(cell, { minLength: 7, maxLength: 7 });
+  return fc.assert(
+    fc.asyncProperty(fc.array(cells, { minLength: 1, maxLength: 3 }), async (rows) => {
+      const named = rows.map((row, index) => [`Ann ${index}`, ...row]);
+      const { leads, refused } = await read(stringify([headings, ...named], { bom: true }));
+      assert.equal(leads.length + refused.length, rows.length);
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});

@@ -21,7 +21,7 @@ function phoneIn(part) {
   const typed = part
     .replace(PHONE_PREFIX, '')
     .replace(/^\(\+/, '+(')
-    .replace(/(?<=^\d+)\.0+$/, '')
+    .replace(/^(\d+)\.0+$/, '$1')
     .replaceAll('/', ' ')
     .trim();
   const value = typed.replace(PHONE_LABEL, '').replace(EXTENSION, '');
