@@ -61,6 +61,7 @@ test('phones and emails lose only what is around them', async () => {
     'N/A': undefined,
   });
   await assertReads('Email', 'email', {
+    'o’neil@example.com': "o'neil@example.com",
     'mailto:ann@example.com': 'ann@example.com',
     'Lee, Ann <ann@example.com>': 'ann@example.com',
     'ann@example.com;al@example.org': 'ann@example.com',

@@ -12,7 +12,7 @@ const EXTENSION = / ?(?:x|ext\.?|extension|#) ?\d{1,6}$/i;
 export const isRounded = (text) => /^\d(?:[.,]\d+)?e\+?\d+$/i.test(text);
 
 function emailIn(part) {
-  const typed = part.replace(/^mailto:/i, '');
+  const typed = part.replace(/^mailto:/i, '').replaceAll('’', "'");
   const value = /<([^<>]+)>$/.exec(typed)?.[1] ?? typed;
   return { field: 'email', value, isWhole: value === typed };
 }
