@@ -1,4 +1,4 @@
-import { DAY } from '@punchline/rules/time';
+import { DAY, HOUR } from '@punchline/rules/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useLeadLinks } from '../../hooks/useLeadLinks.js';
@@ -12,7 +12,8 @@ export default function SalesScores({ row, from, to }) {
 
   function describeWait(wait) {
     if (wait === null) return '—';
-    if (wait < 2 * DAY) return format.duration(wait);
+    if (wait < 10 * HOUR) return format.duration(wait);
+    if (wait < 2 * DAY) return format.duration(Math.round(wait / HOUR) * HOUR);
     return t('scorecard.days', { days: format.number(wait / DAY, { maximumFractionDigits: 1 }) });
   }
 
