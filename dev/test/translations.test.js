@@ -56,9 +56,13 @@ for (const [name, part] of Object.entries(PARTS)) {
   const english = messagesOf(part, 'en');
 
   test(`every key that the ${name} uses has a message`, () => {
-    const missing = keysUsedBy(part).filter(
-      (key) => !english.has(key) && !english.has(`${key}_other`),
-    );
+    const known = [...english.keys()];
+    // A key may also name a message's plural forms, or a group of messages.
+    const isKnown = (key) =>
+      english.has(key) ||
+      english.has(`${key}_other`) ||
+      known.some((other) => other.startsWith(`${key}.`));
+    const missing = keysUsedBy(part).filter((key) => !isKnown(key));
     assert.deepEqual(missing, []);
   });
 
