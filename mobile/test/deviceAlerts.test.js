@@ -29,6 +29,7 @@ jest.mock('expo-modules-core', () => {
     /Notification|Badge|PushToken/.test(name) ? mockNative : core.requireNativeModule(name);
   return { ...core, requireNativeModule };
 });
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 // Jest resolves files as iOS does, where this one does nothing.
 jest.mock('expo-notifications/build/setNotificationChannelAsync', () =>
   jest.requireActual('expo-notifications/build/setNotificationChannelAsync.android'),
