@@ -59,8 +59,8 @@ export const test = base.extend({
   /** Moves the server and every open phone to an instant. */
   setTime: ({ browser, server }, provide) =>
     provide(async (instant) => {
-      server.clock.set(instant);
       await Promise.all(browser.contexts().map((phone) => phone.clock.setSystemTime(instant)));
+      server.clock.set(instant);
     }),
 });
 

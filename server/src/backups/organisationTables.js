@@ -37,5 +37,6 @@ export const ORGANISATION_TABLES = {
   teamHistory: { rows: OF_ITS_PEOPLE },
   teams: { rows: OWN },
   timeRuleHistory: { rows: OWN },
+  users: { rows: OWN },
   workplaces: { rows: OWN },
 };

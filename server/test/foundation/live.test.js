@@ -44,7 +44,7 @@ test("N1: a person's day is one row that updates, and goes to Admins when there 
     'Accept-Language': 'es',
   });
   assert.deepEqual([items.length, items[0].id, unreadCount], [1, id, 1]);
-  assert.match(items[0].text, /^Otto Olsen registró su salida.*9:00/);
+  assert.match(items[0].text, /^Otto Olsen fichó la salida.*9:00/);
 });
 
 test('N3: a change that is rolled back sends no frame', async (t) => {

@@ -10,7 +10,7 @@ const LEFT_OUT = [
   'accountCodes',
   'checklists',
   'expectationStarts',
-  'importedRows',
+  'formerLeadDetails',
   'leadImportDrafts',
   'leadImportParts',
   'leadImportRefusals',
