@@ -26,6 +26,7 @@ test('check 3: a change to Won shows on the timeline and updates the conversion 
   await expect(text(page, 'Status changed from New to Lost: Price')).toBeVisible();
   await tap(page, 'Back');
   await openTab(page, 'Reports');
+  await page.getByRole('main').getByRole('tab', { name: 'Leads' }).click();
   await expect(conversion).toContainText('50%');
 });
 

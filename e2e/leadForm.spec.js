@@ -91,3 +91,38 @@ test('the form warns of a duplicate, and two leads merge with both timelines', a
   await tap(page, 'Back');
   await expect(leadRows(page)).toHaveText([/Zoë Hart/]);
 });
+
+test('saving before a duplicate could be shown asks first', async ({
+  openApp,
+  server,
+  company,
+}) => {
+  await company.employee.post('/leads', { name: 'Zoe H', email: 'zoe@example.com' });
+  const page = await openApp(company.employee, { path: '/leads' });
+  await tap(page, 'New lead');
+  server.faults.add({ method: 'GET', path: '/leads/duplicates', status: 422, times: 1 });
+  const checked = page.waitForResponse((response) => response.status() === 422);
+  await fillIn(page, { Name: 'Zoë Hart', Email: 'ZOE@example.com' });
+  await checked;
+  await tap(page, 'Save');
+  await tap(page, 'Save anyway');
+  await expect(leadRows(page)).toHaveCount(2);
+});
+
+test('someone else typed over an old draft does not replace the lead it made', async ({
+  openApp,
+  server,
+  company,
+}) => {
+  const page = await openApp(company.employee, { path: '/leads' });
+  server.faults.add({ method: 'POST', path: '/leads', fail: 'reply', times: 1 });
+  await tap(page, 'New lead');
+  await fillIn(page, { Name: 'Zoë Hart' });
+  await tap(page, 'Save');
+  await tap(page, 'Dismiss');
+  await tap(page, 'Back');
+  await tap(page, 'New lead');
+  await fillIn(page, { Name: 'Ben Costa' });
+  await tap(page, 'Save');
+  await expect(leadRows(page)).toHaveCount(2);
+});

@@ -1,3 +1,4 @@
+import { MINUTE } from '@punchline/rules/time';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOnline } from '../hooks/useOnline.js';
@@ -39,7 +40,14 @@ export function useOwnLeads() {
 }
 
 export const useLeadPages = (filters, options) =>
-  usePagedList('/leads', { params: filters, live, placeholderData: keepPreviousData, ...options });
+  usePagedList('/leads', {
+    params: filters,
+    live,
+    placeholderData: keepPreviousData,
+    // Each pause in typing makes a query, and few are wanted twice.
+    ...(filters.q && { gcTime: MINUTE }),
+    ...options,
+  });
 
 /**
  * The leads that match, with unsent changes in place. Until the server answers they may come from

@@ -2,6 +2,7 @@ import { newLeadSchema } from '@punchline/rules/schemas/leads';
 import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 import { useLeadWrite } from '../../api/leadWrites.js';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -23,8 +24,8 @@ export default function LeadForm({ title, lead, start, draft, onSaved }) {
   const [isRestored, setRestored] = useState(() => Object.keys(draft.read().typed).length > 0);
   const form = useSchemaForm(newLeadSchema, { ...original, ...draft.read().typed });
   const { isSubmitting } = useFormState({ control: form.control });
-  const id = lead?.id ?? start.clientId ?? draft.read().clientId;
-  const { duplicates, maySave } = useDuplicateCheck(form, lead ? original : {}, id);
+  const currentId = () => lead?.id ?? start.clientId ?? draft.read().clientId;
+  const { duplicates, maySave } = useDuplicateCheck(form, lead ? original : {}, currentId());
 
   useEffect(
     () =>
@@ -35,15 +36,20 @@ export default function LeadForm({ title, lead, start, draft, onSaved }) {
     [form, draft, original],
   );
 
+  function toCalls(values) {
+    // An old draft may have become a lead unseen. Another name typed over it must not replace that.
+    const isSomeoneElse = draft.read().attempts.every(({ name }) => name !== values.name);
+    if (!lead && isRestored && isSomeoneElse) draft.keep({ clientId: uuid(), attempts: [] });
+    const earlier = draft.read();
+    draft.keep({ attempts: [...earlier.attempts, values] });
+    if (lead) return callsToEdit(lead, earlier, values);
+    const ownerName = values.ownerId === user.id ? user.name : null;
+    return callsToCreate({ id: currentId(), name: values.name, ownerName }, earlier, values);
+  }
+
   const write = useLeadWrite({
     form,
-    toCalls(values) {
-      const earlier = draft.read();
-      if (lead) return callsToEdit(lead, earlier, values);
-      draft.keep({ attempts: [...earlier.attempts, values] });
-      const ownerName = values.ownerId === user.id ? user.name : null;
-      return callsToCreate({ id, name: values.name, ownerName }, earlier, values);
-    },
+    toCalls,
     onDone() {
       draft.clear();
       onSaved();

@@ -11,6 +11,11 @@ import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
 import LeadStatusChip from './LeadStatusChip.js';
 
+function whenDue(instant, format) {
+  const { date } = format.wallClock(instant);
+  return date === format.today() ? format.dateTime(instant) : format.nearDay(date);
+}
+
 /** While leads are being selected, `checked` is true or false and the row is a checkbox. */
 export default function LeadRow({ lead, now, checked, ...press }) {
   const styles = useStyles();
@@ -54,7 +59,7 @@ export default function LeadRow({ lead, now, checked, ...press }) {
               <Chip
                 icon="alarm-outline"
                 tone={isOverdue ? 'danger' : 'primary'}
-                label={isOverdue ? t('list.overdue') : format.dateTime(lead.nextReminderAt)}
+                label={isOverdue ? t('list.overdue') : whenDue(lead.nextReminderAt, format)}
               />
             )}
             {lead.ownerId !== user.id && lead.ownerName && (

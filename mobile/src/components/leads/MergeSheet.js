@@ -10,10 +10,12 @@ import Avatar from '../ui/Avatar.js';
 import ListCard from '../ui/ListCard.js';
 import ListRow from '../ui/ListRow.js';
 import QueryState from '../ui/QueryState.js';
+import Row from '../ui/Row.js';
 import SearchField from '../ui/SearchField.js';
 import Sheet from '../ui/Sheet.js';
 import Text from '../ui/Text.js';
 import { showToast } from '../ui/toast.js';
+import LeadStatusChip from './LeadStatusChip.js';
 
 /** Merges one of the lead's possible `duplicates` into it, or any lead found by a search. */
 export default function MergeSheet({ lead, duplicates, onClose }) {
@@ -62,7 +64,11 @@ export default function MergeSheet({ lead, duplicates, onClose }) {
             detail={[other.company, other.phone, other.email].filter(Boolean).join('\n')}
             disabled={merge.isPending}
             onPress={() => choose(other)}
-          />
+          >
+            <Row>
+              <LeadStatusChip statusId={other.statusId} />
+            </Row>
+          </ListRow>
         ))}
       </ListCard>
     );

@@ -21,8 +21,9 @@ export const changedFrom = (earlier, values) =>
   );
 
 /** Only what was typed is sent, so a colleague's edits to other fields stand. */
-export function callsToEdit(lead, { typed }, values) {
-  const edits = Object.keys(typed).map((name) => [name, values[name]]);
+export function callsToEdit(lead, { typed, attempts }, values) {
+  const touched = Object.keys({ ...typed, ...changedFrom(attempts, values) });
+  const edits = touched.map((name) => [name, values[name]]);
   return edits.length > 0 ? [leadCalls.update(lead, Object.fromEntries(edits))] : [];
 }
 
