@@ -1,3 +1,4 @@
+import { DAY } from '@punchline/rules/time';
 import { foundCompany } from '../testing/company.js';
 
 export const SAMPLE_LOGINS = {
@@ -26,6 +27,12 @@ export async function addPeople(server) {
     everyone.push(await hire(supervisor, { role: 'supervisor', teamId: team.id }));
     for (const employee of employees) everyone.push(await hire(employee, { teamId: team.id }));
   }
+  for (const [index, { id }] of everyone.entries())
+    await admin.patch(`/users/${id}`, { staffNumber: `HB-${101 + index}` });
   const people = Object.fromEntries(everyone.map((person) => [person.email.split('@')[0], person]));
   return { admin, hire, teams, people, everyone };
+}
+
+export function planInvites({ admin, teams, now, at }) {
+  at(now - 2 * DAY, () => admin.post('/invites', { role: 'employee', teamId: teams.fitting.id }));
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { searchPeople } from '@punchline/rules/people';
 import { endSessions } from '../accounts/sessions.js';
-import { loadCalendar } from '../calendar/calendar.js';
+import { todayIn } from '../calendar/changes.js';
 import { recordExpectationChange, recordTeamChange } from '../calendar/personChanges.js';
 import { ruleBroken } from '../http/errors.js';
 import { pageOfAll } from '../http/paging.js';
@@ -52,7 +52,7 @@ export function changeUser(context, actor, before, changes) {
   const { db, clock } = context;
   const { id, orgId } = before;
   const user = { ...before, ...changes };
-  const today = loadCalendar(db, orgId, clock()).dateOf(id, clock());
+  const today = todayIn(context, orgId);
   const earlierViewers = viewersOf(db, id);
 
   keepingLockedMonths(context, { orgId, userIds: [id], from: today }, () => {

@@ -13,7 +13,7 @@ export default function PersonRecordsCard({ person }) {
   return (
     <ListCard>
       <ListRow
-        icon={mustReassign ? 'swap-horizontal' : 'people-outline'}
+        icon={mustReassign ? 'swap-horizontal' : 'briefcase-outline'}
         tone={mustReassign ? 'warning' : 'primary'}
         title={t(mustReassign ? 'person.reassign' : 'common:tabs.Leads')}
         detail={t('person.leadCount', { count: person.leadCount })}

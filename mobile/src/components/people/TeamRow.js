@@ -8,7 +8,7 @@ export default function TeamRow({ team, onPress }) {
   return (
     <Card flush>
       <ListRow
-        icon="git-network-outline"
+        icon="people-outline"
         title={team.name}
         detail={`${team.supervisorName ?? t('teams.noSupervisor')} · ${size}`}
         onPress={onPress}

@@ -16,7 +16,7 @@ export default function InviteServerScreen({ linkedUrl, onBack }) {
     <EntryPage hideServer title={t('join.title')} subtitle={t('join.checkServer')} onBack={onBack}>
       <FieldFrame label={t('server.address')} error={error}>
         <Card>
-          <Text selectable variant="heading" color="primary">
+          <Text selectable variant="strong" color="primary">
             {linkedUrl}
           </Text>
         </Card>

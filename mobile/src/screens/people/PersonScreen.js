@@ -5,6 +5,7 @@ import ActivationButton from '../../components/people/ActivationButton.js';
 import PersonCard from '../../components/people/PersonCard.js';
 import PersonRecordsCard from '../../components/people/PersonRecordsCard.js';
 import PersonSheet from '../../components/people/PersonSheet.js';
+import ScheduleCard from '../../components/schedules/ScheduleCard.js';
 import IconButton from '../../components/ui/IconButton.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
@@ -29,6 +30,7 @@ export default function PersonScreen({ route }) {
           <>
             <PersonCard person={person} />
             <PersonRecordsCard person={person} />
+            {person.active && <ScheduleCard userId={person.id} />}
             {isAdmin && person.authId && person.id !== user.id && (
               <ActivationButton person={person} />
             )}

@@ -4,6 +4,7 @@ import { useTeam } from '../../api/people.js';
 import DeleteTeamButton from '../../components/people/DeleteTeamButton.js';
 import TeamMembersCard from '../../components/people/TeamMembersCard.js';
 import TeamSheet from '../../components/people/TeamSheet.js';
+import ScheduleCard from '../../components/schedules/ScheduleCard.js';
 import Card from '../../components/ui/Card.js';
 import IconButton from '../../components/ui/IconButton.js';
 import ListRow from '../../components/ui/ListRow.js';
@@ -33,6 +34,7 @@ export default function TeamScreen({ route }) {
                 onPress={edit}
               />
             </Card>
+            <ScheduleCard teamId={team.id} />
             <TeamMembersCard team={team} />
             {team.memberCount === 0 && <DeleteTeamButton team={team} />}
             {editing && <TeamSheet team={team} onClose={() => setEditing(false)} />}

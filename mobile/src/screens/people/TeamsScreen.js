@@ -23,7 +23,7 @@ export default function TeamsScreen({ navigation }) {
         query={teams}
         empty={
           <EmptyState
-            icon="git-network-outline"
+            icon="people-outline"
             title={t('teams.empty')}
             message={t('teams.emptyMessage')}
             action={{ label: t('teams.add'), icon: 'add', onPress: add }}

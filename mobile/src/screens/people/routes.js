@@ -19,7 +19,7 @@ export const peopleRoutes = [
     path: 'teams',
     component: TeamsScreen,
     roles: ADMINS,
-    menu: { section: 'people', icon: 'git-network-outline', label: 'people:teams.title' },
+    menu: { section: 'people', icon: 'people-outline', label: 'people:teams.title' },
   },
   { name: 'Team', path: 'teams/:id', component: TeamScreen, roles: ADMINS },
   {
