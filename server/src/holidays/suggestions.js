@@ -1,4 +1,4 @@
-import { DAY, addDays, datesIn, monthOf } from '@punchline/rules/time';
+import { DAY, HOUR, addDays, datesIn, monthOf } from '@punchline/rules/time';
 import { ruleBroken } from '../http/errors.js';
 import { isMonthLocked } from '../monthLocks/guard.js';
 import { findOrganisation } from '../organisation/queries.js';
@@ -10,7 +10,8 @@ const TYPES = ['public', 'bank', 'optional'];
 function wholeDaysOf({ date, start, end, name, type }) {
   const [first, time] = date.split(' ');
   if (time !== '00:00:00') return [];
-  const length = Math.max(1, Math.round((end - start) / DAY));
+  // The extra hour keeps a day on which clocks go forward.
+  const length = Math.floor((end - start + HOUR) / DAY);
   const isPublic = type === 'public';
   return datesIn(first, addDays(first, length - 1)).map((day) => ({ date: day, name, isPublic }));
 }
