@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import path from 'node:path';
 import { test } from 'node:test';
+import { foundCompany } from '@punchline/dev/testing/company.js';
+import { spawnServer, temporaryFolder } from '@punchline/dev/testing/serverProcess.js';
 import { companyFor } from '@punchline/dev/testing/serverTest.js';
 import { csvRows, toRecords, workAt, workbookRows } from '@punchline/dev/testing/timesheets.js';
 
@@ -80,4 +83,18 @@ test('the export is for Admins, over a range in order of at most 366 days', asyn
   assert.match(await faultIn('2027-03-02', '2027-03-01'), /on or after/);
   assert.match(await faultIn('2028-01-01', '2029-01-01'), /366 days/);
   assert.equal(await faultIn('2028-01-01', '2028-12-31'), undefined);
+});
+
+test('the production server’s report worker makes the same files', async (t) => {
+  const server = await spawnServer({ DATABASE_PATH: path.join(temporaryFolder(), 'payroll.db') });
+  t.after(() => server.stop());
+  const { admin } = await foundCompany(server, { owner: 'Zoë Núñez' });
+  const { date } = await admin.get('/reports/attendance/today');
+  const namesIn = (rows) => toRecords(rows).map((record) => record.Name);
+
+  const { Summary } = await workbookRows(await admin.get(payroll(date, date, '&format=xlsx')));
+  assert.deepEqual(namesIn(Summary), ['Zoë Núñez']);
+  assert.deepEqual(namesIn(csvRows(await admin.get('/reports/attendance?format=csv'))), [
+    'Zoë Núñez',
+  ]);
 });
