@@ -39,8 +39,8 @@ function columnsFor({ statuses, people }, format, t) {
 
 export default {
   url: import.meta.url,
-  read: (db, { actor, filters }) => ({
-    leads: filteredLeads(db, actor, filters, STORED),
+  read: (db, { actor, filters }, now) => ({
+    leads: filteredLeads(db, actor, { ...filters, now }, STORED),
     statuses: statusesOf(db, actor.orgId),
     people: findUsers(db, peopleInScope(db, actor)),
   }),
