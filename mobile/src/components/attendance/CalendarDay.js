@@ -60,5 +60,5 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     borderRadius: radii.control - 3,
   },
   number: { lineHeight: 19 },
-  mark: { position: 'absolute', top: -6, right: -3 },
+  mark: { position: 'absolute', top: -9, right: -4 },
 }));

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DAY_STATUS_TONES } from '../../constants/colors.js';
 import { themedStyles } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -7,14 +8,18 @@ import StatTile from '../ui/StatTile.js';
 
 export const DAY_FIGURES = ['present', 'late', 'absent', 'leave'];
 export const LIVE_FIGURES = ['clockedIn', 'late', 'absent', 'leave'];
-const LONGEST_IN_ONE_ROW = 4;
+
+// The screen width that four tiles in a row need for each character of their longest figure.
+const WIDTH_PER_CHARACTER = 75;
 
 /** A tile for each of the `names` in `figures`. The `chosen` one is outlined. */
 export default function FigureTiles({ figures, names = DAY_FIGURES, chosen, onChoose }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const isWide = names.some((name) => format.number(figures[name]).length > LONGEST_IN_ONE_ROW);
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale / WIDTH_PER_CHARACTER;
+  const isWide = names.some((name) => format.number(figures[name]).length > room);
   return (
     <Row wrap gap="xs" align="stretch">
       {names.map((name) => (
