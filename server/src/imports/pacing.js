@@ -1,7 +1,6 @@
 // An import shares the database and the main thread with clock-ins, so it works in short turns.
 import { setTimeout } from 'node:timers/promises';
 
-export const CHUNK_ROWS = 100;
 const PAUSE_MS = 2;
 
 /** Lets waiting requests through. Throws once the server is stopping. */

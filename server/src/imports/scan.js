@@ -8,8 +8,9 @@ import { statusesOf } from '../statuses/queries.js';
 import { findUsers } from '../users/queries.js';
 import { tooLarge } from './file/limits.js';
 import { wasImportedAs } from './leadQueries.js';
-import { CHUNK_ROWS, pause } from './pacing.js';
+import { pause } from './pacing.js';
 
+const CHUNK_ROWS = 100;
 const WORKER = new URL('./worker.js', import.meta.url);
 const WORKER_LIMITS = { maxOldGenerationSizeMb: 1024 };
 const ALREADY_A_LEAD = { verdict: 'duplicate', causes: [{ key: 'imports:causes.known' }] };

@@ -5,13 +5,16 @@ import { removeNotificationGroup } from '../notifications/queries.js';
 import { findUser } from '../users/queries.js';
 import { importedByOwner, importedLeadsAfter } from './leadQueries.js';
 import { announceImport, noticeGroupOf } from './notices.js';
-import { CHUNK_ROWS, pause } from './pacing.js';
+import { pause } from './pacing.js';
 import { addToCounts, findImport, setState } from './queries.js';
+
+// Deleting from the search index is slow, and nobody is waiting on an undo.
+const CHUNK_LEADS = 25;
 
 /** Gives the `seq` to carry on after, or undefined at the end. */
 const removeChunk = (context, id, seq) =>
   context.transaction(() => {
-    const leads = importedLeadsAfter(context.db, id, seq, CHUNK_ROWS);
+    const leads = importedLeadsAfter(context.db, id, seq, CHUNK_LEADS);
     const ids = leads.filter((lead) => lead.untouched).map((lead) => lead.id);
     removeLeads(context, ids);
     addToCounts(context.db, id, { removed: ids.length });
