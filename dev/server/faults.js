@@ -5,17 +5,19 @@
  * - `fail: 'request'`: cuts the line before the server sees the call
  * - `fail: 'reply'`: cuts it once the server has acted
  * - `status` with a `message`: refuses
+ * With `until`, a promise, the call is held until that settles.
  */
 export function createFaults() {
   let switches = [];
 
-  function middleware(request, response, next) {
+  async function middleware(request, response, next) {
     const fault = switches.find(
       ({ method = request.method, path = '/', times }) =>
         method === request.method && request.path.startsWith(path) && times > 0,
     );
     if (!fault) return next();
     fault.times -= 1;
+    await fault.until;
     // A browser silently repeats a call whose line closed before any reply, so a little is sent.
     const cutLine = () => request.socket.end('HTTP/1.1 200 OK\r\nContent-Length: 2\r\n\r\n{');
     if (fault.fail === 'request') return cutLine();

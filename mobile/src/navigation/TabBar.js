@@ -11,7 +11,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map(({ key, name, params }, index) => {
           const isActive = index === state.index;
           const color = isActive ? 'onBrand' : 'onBrandMuted';
           const { icon } = descriptors[key].options;
@@ -20,7 +20,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
               key={key}
               role="tab"
               aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
               style={styles.tab}
             >
               <Icon name={isActive ? icon : `${icon}-outline`} size={22} color={color} />

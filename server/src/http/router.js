@@ -6,7 +6,8 @@ import { actorFor } from '../accounts/sessions.js';
 import { languageOf, translatorFor } from '../i18n.js';
 import { forbidden, ruleBroken, signedOut, tooOften } from './errors.js';
 
-const readJson = express.json({ limit: '1mb' });
+// Skipping a body for its label would answer a change with 200 and save nothing.
+const readJson = express.json({ limit: '1mb', type: () => true });
 
 function parse(schema, input, t) {
   if (!schema) return undefined;

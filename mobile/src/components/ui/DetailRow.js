@@ -19,5 +19,5 @@ export default function DetailRow({ label, value, color }) {
 
 const styles = StyleSheet.create({
   label: { maxWidth: '65%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

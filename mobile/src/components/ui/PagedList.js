@@ -24,6 +24,14 @@ export default function PagedList({
 }) {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
+
+  async function loadMore() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Asking for a page would cancel a refresh under way, and leave the rows above out of date.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return (
     <FlashList
       data={items}
@@ -42,7 +50,7 @@ export default function PagedList({
           </View>
         ) : null
       }
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
       refreshControl={refreshControl}
