@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { stringify } from 'csv-stringify/sync';
 import iconv from 'iconv-lite';
+import { readText } from '../../src/imports/file/readText.js';
 import Papa from 'papaparse';
 import writeWorkbook from 'write-excel-file/node';
 import { fixture, read } from './support.js';
@@ -180,4 +181,14 @@ test('every row that is not a lead is accounted for', async () => {
     skipped.map((row) => row.line),
     [1, 10],
   );
+});
+
+test('a lone accent after pages of English is read as it was saved', async () => {
+  const english = 'John Smith,he wants a quote for the kitchen and the hall\n'.repeat(4000);
+  for (const name of ['Zoë Hart', 'Tom O’Neil']) {
+    for (const encoding of ['utf-8', 'windows-1252']) {
+      const rows = readText(iconv.encode(`Name,Notes\n${english}${name},\n`, encoding));
+      assert.equal(rows.at(-1).cells[0], name, encoding);
+    }
+  }
 });

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@punchline/rules/schemas/imports';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { ruleBroken } from '../../http/errors.js';
 import { isFilled } from './cells.js';
@@ -26,9 +26,25 @@ function separatorOf(text) {
   });
 }
 
+// Each further Latin code page on offer would make a short Western file a matter of chance.
+const ENCODINGS = [
+  'utf-8',
+  'utf-16-le',
+  'utf-16-be',
+  'cp1252',
+  'mac-roman',
+  'cp1251',
+  'cp932',
+  'gb18030',
+];
+
 /** The rows of a CSV or TSV file that have something in them. */
 export function readText(bytes) {
-  const text = iconv.decode(bytes, chardet.detect(bytes)).replace(/\r(?!\r?\n)/g, '\n');
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
+  const text = iconv.decode(bytes, encoding).replace(/\r(?!\r?\n)/g, '\n');
   if (text.includes('\0') || /^\s*(?:%PDF|<[?!a-z]|BEGIN:VCARD|\[?\s*\{)/i.test(text.slice(0, 99)))
     throw ruleBroken('imports:errors.unreadable');
 
