@@ -1,4 +1,5 @@
 import { toIso } from '@punchline/rules/time';
+import { storedText } from '../storedText.js';
 
 export function presentNotification({ id, userId, kind, refId, textKey, params, read, at }, t) {
   const values = JSON.parse(params);
@@ -7,7 +8,7 @@ export function presentNotification({ id, userId, kind, refId, textKey, params, 
     userId,
     kind,
     refId,
-    text: t(textKey, values),
+    text: storedText(t, textKey, values),
     params: values,
     read: Boolean(read),
     at: toIso(at),

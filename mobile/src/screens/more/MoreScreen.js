@@ -8,7 +8,7 @@ import Section from '../../components/ui/Section.js';
 import { routesFor, stackRoutes } from '../../navigation/routes.js';
 import { useSession } from '../../store/SessionContext.js';
 
-const SECTIONS = ['general', 'people', 'leads', 'attendance', 'organisation'];
+const SECTIONS = ['general', 'people', 'leads', 'attendance', 'workRules', 'organisation'];
 
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
