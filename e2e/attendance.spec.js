@@ -1,7 +1,7 @@
 import { grantLeave } from '@punchline/dev/testing/leave.js';
 import { csvRows, toRecords, workAt } from '@punchline/dev/testing/timesheets.js';
 import { accessibilityFaults } from './support/accessibility.js';
-import { button, openTab, tap, text } from './support/actions.js';
+import { button, fillIn, openTab, tap, text } from './support/actions.js';
 import { tapForFile } from './support/downloads.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -88,4 +88,31 @@ test('a Supervisor goes from Home to who is late, a month, its CSV and one calen
   await openTab(page, 'Home');
   await tap(page, 'See who');
   await expect(page.getByRole('radio', { name: 'Day' })).toBeChecked();
+});
+
+test('an Admin narrows the table and its CSV by name and by team', async ({
+  openApp,
+  company: { admin, hire, team },
+}) => {
+  await hire('Óscar Núñez', { teamId: team.id });
+  await hire('Nuno Reis');
+  for (let number = 1; number <= 14; number += 1) await hire(`Fitter${number} Smith`);
+  const page = await openApp(admin, { path: '/reports' });
+  async function chooseTeam(name) {
+    await tap(page, 'Choose a team');
+    await page.getByRole('radio', { name }).click();
+  }
+
+  await fillIn(page, { 'Search by name': ' NUN' });
+  await expect(group(page, 'Ada Admin')).toBeHidden();
+  await expect(group(page, 'Nuno Reis')).toBeVisible();
+  await chooseTeam('Sales');
+  await expect(text(page, /^Sales · /)).toBeVisible();
+  await expect(group(page, 'Óscar Núñez')).toBeVisible();
+  await expect(group(page, 'Nuno Reis')).toBeHidden();
+  const { bytes } = await tapForFile(page, 'Export CSV');
+  expect(toRecords(csvRows(bytes))).toMatchObject([{ Name: 'Óscar Núñez' }]);
+
+  await chooseTeam('Everyone');
+  await expect(group(page, 'Nuno Reis')).toBeVisible();
 });

@@ -102,6 +102,26 @@ test('C7: with no network the app opens in the right state, on a later day too',
   ]);
 });
 
+test('C7: someone whose signal goes before the clock first loads can still clock in', async ({
+  openApp,
+  company: { employee },
+  server,
+}) => {
+  server.faults.add({ path: '/clock', fail: 'request' });
+  const phone = await openApp(employee);
+  await tap(phone, 'Clock in');
+  await expect(text(phone, 'Pending sync')).toBeVisible();
+  await expect(button(phone, 'Clock in')).toBeHidden();
+  expect(await accessibilityFaults(phone)).toEqual([]);
+
+  await phone.context().setOffline(true);
+  server.faults.clear();
+  await phone.context().setOffline(false);
+  await expect(text(phone, 'Present')).toBeVisible();
+  await expect(text(phone, 'Pending sync')).toBeHidden();
+  expect(await eventsOf(employee)).toMatchObject([{ type: 'in', source: 'queued' }]);
+});
+
 test('C5: after midnight the clock asks whether this is yesterday’s end or today’s start', async ({
   openApp,
   company: { employee },
@@ -153,5 +173,5 @@ test('a device alert nudges someone who is still clocked in after their shift', 
   await clockAndSync(page, 'Clock in');
   await expect.poll(alertsSet).toContain('Still clocked in');
   await setTime('2027-03-01T17:15:00Z');
-  await expect(page.getByText('Your shift has ended.')).toBeVisible();
+  await expect(page.getByText('Clock out if you have finished.')).toBeVisible();
 });

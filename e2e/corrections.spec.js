@@ -61,7 +61,8 @@ test('a person asks for a correction, and their Supervisor rejects one and appro
   await queueTaps(employee, { '2027-03-01T10:00:00Z': 'in', '2027-03-01T17:00:00Z': 'out' });
   const phone = await openApp(employee, { path: '/day/2027-03-01' });
   async function ask(time) {
-    await tap(phone, /^Clock-in · 10:00/);
+    await tap(phone, 'Ask for a correction');
+    await tap(phone.getByRole('dialog'), /^Clock-in · 10:00/);
     await pickDate(phone, 'Clock-in time', `2027-03-01T${time}`);
     await fillIn(phone, { Reason: 'Went straight to a customer' });
     await tap(phone, 'Send request');
@@ -82,6 +83,30 @@ test('a person asks for a correction, and their Supervisor rejects one and appro
   await expect(text(phone, '8 h')).toBeVisible();
   await expect(text(phone, 'Present')).toBeVisible();
   await expect(text(phone, /^Changed by Sam Super/)).toBeVisible();
+});
+
+test('a day with no taps at all is put right by two requests, approved in any order', async ({
+  openApp,
+  company: { admin, employee },
+  setTime,
+}) => {
+  await setTime('2027-03-02T08:00:00Z');
+  const phone = await openApp(employee, { path: '/day/2027-03-01' });
+  for (const [index, type] of ['in', 'out'].entries()) {
+    await tap(phone, 'Ask for a correction');
+    await tap(phone, `A missing clock-${type}`);
+    await pick(phone, `Forgot to clock ${type}`);
+    await tap(phone, 'Send request');
+    await expect(button(phone, 'Withdraw request')).toHaveCount(index + 1);
+  }
+
+  const office = await openApp(admin, { path: '/corrections' });
+  for (const waiting of [2, 1]) {
+    await expect(button(office, 'Approve')).toHaveCount(waiting);
+    await button(office, 'Approve').first().click();
+  }
+  await expect(text(office, 'Nothing to fix')).toBeVisible();
+  await expect(text(phone, '8 h')).toBeVisible();
 });
 
 test('a clock-in away from every workplace is flagged with the distance, and still counts', async ({

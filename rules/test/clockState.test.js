@@ -23,6 +23,19 @@ test('C5: the clock asks about yesterday until its clock-in is 18 hours old, or 
   assert.equal(stateAt(26, evening, tap('in', 25)).leftOpenAt, null);
 });
 
+test('the nudge follows the shift or a long day, and comes before the session lapses', () => {
+  const officeDays = calendarDays.map((day) => {
+    return { ...day, isWorkday: true, workEndsAt: day.startsAt + 17 * HOUR };
+  });
+  const nudgeHour = (days, ...events) =>
+    (clockStateAt({ calendarDays: days, events }, events.at(-1).at).nudgeAt - MONDAY) / HOUR;
+  assert.equal(nudgeHour(officeDays, tap('in', 10)), 17.25);
+  assert.equal(nudgeHour(officeDays, tap('in', 9), tap('out', 17), tap('in', 20)), 23.75);
+  assert.equal(nudgeHour(calendarDays, tap('in', 9), tap('out', 12), tap('in', 13)), 18.25);
+  assert.equal(nudgeHour(calendarDays, tap('in', 18)), 23.75);
+  assert.equal(stateAt(12, tap('in', 9), tap('out', 11)).nudgeAt, null);
+});
+
 test('the clock still works on a day beyond those it was given', () => {
   const { today } = stateAt(10 * 24 + 10, tap('in', 9), tap('in', 10 * 24 + 9));
   assert.deepEqual([today.date, today.clockedIn], ['2027-03-11', true]);

@@ -6,6 +6,7 @@ CREATE TABLE correctionRequests (
   type TEXT NOT NULL,
   at INTEGER NOT NULL,
   date TEXT NOT NULL,
+  oldType TEXT,
   oldAt INTEGER,
   reason TEXT NOT NULL,
   status TEXT NOT NULL DEFAULT 'pending',

@@ -1,7 +1,9 @@
+import { SECOND } from '@punchline/rules/time';
 import { useSession } from '../store/SessionContext.js';
 import { useResource } from './reads.js';
 
 const CLOCK_KEY = ['/clock'];
+const RETRY_UNTIL_KNOWN = 15 * SECOND;
 
 export const ATTENDANCE_EVENTS = ['attendance.changed', 'leave.reviewed', 'organisation.changed'];
 
@@ -19,6 +21,7 @@ export function useClock() {
     queryFn: () => fetchClock(api),
     live: ATTENDANCE_EVENTS,
     keep: true,
+    refetchInterval: ({ state }) => !state.data && RETRY_UNTIL_KNOWN,
   });
 }
 

@@ -18,8 +18,8 @@ function stateWith(clock, entries, phoneNow) {
  * outbox count in it, and carry their `entry`.
  */
 export function useClockState(interval) {
-  const { data, error, refetch } = useClock();
+  const { data, error, isFetched } = useClock();
   const { entries } = useOutbox(CLOCK_LANE);
   const phoneNow = useNow(interval);
-  return { error, refetch, data: data && stateWith(data, entries, phoneNow) };
+  return { error, isFetched, data: data && stateWith(data, entries, phoneNow) };
 }

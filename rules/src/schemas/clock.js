@@ -10,7 +10,7 @@ export const clockEventSchema = z
     clientId,
     source: z.enum(['online', 'queued']).default('online'),
     at: instant.nullish(),
-    waitedMs: z.number().min(0).default(0),
+    waitedMs: z.number().min(0).nullable().default(0),
     lat: latitude.nullable().default(null),
     lng: longitude.nullable().default(null),
     accuracy: z.number().min(0).nullable().default(null),

@@ -13,6 +13,11 @@ export const publishAttendance = (context, actor, userId, notice) =>
     notices: notice ? [{ kind: 'attendance', ...notice }] : [],
   });
 
+function overseersOf(db, { id, teamId, orgId }) {
+  const supervisorId = activeSupervisorId(db, teamId);
+  return supervisorId && supervisorId !== id ? [supervisorId] : activeAdminIds(db, orgId);
+}
+
 function remarkOn(event, review) {
   if (review) return 'review';
   if (event.metresAway !== null) return 'away';
@@ -27,9 +32,8 @@ export function announceTap(context, actor, calendar, { event, days, place }) {
   const latest = id === event.id ? event : findEvent(context.db, id);
   const { workplace, metresAway } = latest;
   const { time } = calendar.wallClock(latest.at);
-  const supervisorId = activeSupervisorId(context.db, actor.teamId);
   publishAttendance(context, actor, actor.id, {
-    to: supervisorId ? [supervisorId] : activeAdminIds(context.db, actor.orgId),
+    to: overseersOf(context.db, actor),
     key: `clock:notices.${latest.type}.${remarkOn(latest, review)}`,
     params: { name: actor.name, date, time, workplace, metresAway },
     groupKey: `clock ${date} ${actor.id}`,

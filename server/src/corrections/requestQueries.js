@@ -9,8 +9,9 @@ export const insertRequest = (db, request) =>
   sql(
     db,
     `INSERT INTO correctionRequests
-       (id, userId, eventId, type, at, date, oldAt, reason, clientId, createdAt)
-     VALUES (@id, @userId, @eventId, @type, @at, @date, @oldAt, @reason, @clientId, @createdAt)`,
+       (id, userId, eventId, type, at, date, oldType, oldAt, reason, clientId, createdAt)
+     VALUES (@id, @userId, @eventId, @type, @at, @date,
+       @oldType, @oldAt, @reason, @clientId, @createdAt)`,
   ).run(request);
 
 export const closeRequest = (db, decision) =>

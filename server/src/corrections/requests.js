@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, monthOf } from '@punchline/rules/time';
 import { loadCalendar } from '../calendar/calendar.js';
 import { publishAttendance } from '../clock/notices.js';
-import { daysAround } from '../clock/pairing.js';
+import { daysAround, placeOf } from '../clock/pairing.js';
 import { conflict, forbidden, orNotFound, ruleBroken } from '../http/errors.js';
 import { isMonthLocked } from '../monthLocks/guard.js';
 import { requireInScope } from '../scope.js';
@@ -22,6 +22,13 @@ function dateOfProposal(db, calendar, { id, userId, type, at }) {
   return type === 'out' && wasLeftOpen && isFirstOfDay ? dayBefore.date : day.date;
 }
 
+/** A time under review may be proposed as it stands, which asks for it to count. */
+function requireChange(db, calendar, event, { type, at }) {
+  if (event.type === type && event.at === at && !placeOf(db, calendar, event).review) {
+    throw ruleBroken('corrections:errors.unchanged', { field: 'at' });
+  }
+}
+
 export const requestCorrection = (context, actor, proposal) =>
   context.transaction(() => {
     const { db } = context;
@@ -30,7 +37,7 @@ export const requestCorrection = (context, actor, proposal) =>
     const repeated = requests.findRequestByClientId(db, userId, clientId);
     if (repeated) return { record: repeated, isNew: false };
 
-    const oldAt = eventId && requireEvent(db, actor, { eventId, userId }).at;
+    const event = eventId && requireEvent(db, actor, { eventId, userId });
     const proposed = { id: eventId, userId, type, at };
     requireUsableTime(context, proposed);
     if (requests.countPending(db, [userId]) >= MOST_PENDING) {
@@ -38,13 +45,15 @@ export const requestCorrection = (context, actor, proposal) =>
     }
     const createdAt = context.clock();
     const calendar = loadCalendar(db, actor.orgId, createdAt);
+    if (event) requireChange(db, calendar, event, proposed);
     const date = dateOfProposal(db, calendar, proposed);
     if (isMonthLocked(db, actor.orgId, monthOf(date))) {
       throw conflict('payroll:errors.month_locked', { params: { month: monthOf(date) } });
     }
 
     const id = randomUUID();
-    const request = { ...proposed, id, eventId, date, oldAt, reason, clientId, createdAt };
+    const old = { oldType: event && event.type, oldAt: event && event.at };
+    const request = { ...proposed, ...old, id, eventId, date, reason, clientId, createdAt };
     requests.insertRequest(db, request);
     publishAttendance(context, actor, userId, {
       to: reviewersOf(db, actor),

@@ -1,6 +1,10 @@
 import { sql } from '../db/sql.js';
 
-const DUE = `users JOIN unresolvedEvents ON userId = users.id WHERE orgId = @orgId AND dueAt <= @now`;
+// A day whose person has asked for a correction is listed as that request, until it is decided.
+const DUE = `users JOIN unresolvedEvents ON userId = users.id WHERE orgId = @orgId AND dueAt <= @now
+  AND NOT EXISTS (
+    SELECT 1 FROM correctionRequests asked
+    WHERE status = 'pending' AND asked.userId = users.id AND asked.date = unresolvedEvents.date)`;
 
 export const clearUnresolved = (db, userId, from, to) =>
   sql(db, 'DELETE FROM unresolvedEvents WHERE userId = ? AND date BETWEEN ? AND ?').run(

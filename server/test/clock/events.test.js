@@ -136,6 +136,9 @@ test('N1: a person’s day is one notice that updates, for the Supervisor or els
   assert.deepEqual(await noticesOf(supervisor), ['Eve Evans clocked in at 1:00 PM.']);
   assert.deepEqual(await noticesOf(admin), ['Otto Olsen clocked in at 1:00 PM.']);
   assert.deepEqual(await noticesOf(employee), []);
+
+  await supervisor.post('/clock-events', { type: 'in', clientId: 'b', waitedMs: null });
+  assert.ok((await noticesOf(admin)).includes('Sam Super clocked in at 1:00 PM.'));
 });
 
 test('A6: events are listed newest first, by page and range, and only within scope', async (t) => {

@@ -19,7 +19,7 @@ test('an approved request makes a correction, once', async (t) => {
   const { ask, admin, employee, hours, day } = await withForgottenClockOut(t);
   const request = await ask(employee, { clientId: 'once' });
   assert.equal((await ask(employee, { clientId: 'once' })).id, request.id);
-  assert.deepEqual(await admin.get('/clock-corrections/waiting'), { requests: 1, unresolved: 1 });
+  assert.deepEqual(await admin.get('/clock-corrections/waiting'), { requests: 1, unresolved: 0 });
   assert.match((await admin.get('/notifications')).items[0].text, /Eve Evans asked/);
   assert.equal(await hours('01'), 0);
 
@@ -58,6 +58,21 @@ test('a rejection needs a reason, and only the requester withdraws', async (t) =
     [requests.map(({ status }) => status), workedMs],
     [['rejected', 'cancelled'], 0],
   );
+});
+
+test('a day is listed once: as its request, and as unresolved again if that is rejected', async (t) => {
+  const { ask, admin, employee, unresolved } = await withForgottenClockOut(t);
+  const request = await ask(employee);
+  assert.deepEqual(await unresolved(), []);
+  await decide(admin, request, 'reject', { reviewNote: 'You left at 3' });
+  assert.deepEqual(await unresolved(), ['01 missing_clock_out']);
+});
+
+test('a request shows the kind and time that it would replace, and must change one', async (t) => {
+  const { ask, start, employee } = await withForgottenClockOut(t);
+  const { oldType, oldAt } = await ask(employee, { eventId: start.id });
+  assert.deepEqual([oldType, oldAt], ['in', start.at]);
+  await assert.rejects(ask(employee, { eventId: start.id, type: 'in', at: start.at }), /422/);
 });
 
 test('a request cannot name another’s event, a time to come or a locked month', async (t) => {

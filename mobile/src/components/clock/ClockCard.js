@@ -14,6 +14,7 @@ import ClockButton from './ClockButton.js';
 import ClockFace from './ClockFace.js';
 import DayToFixCard from './DayToFixCard.js';
 import TodaySessions from './TodaySessions.js';
+import UnknownClockCard from './UnknownClockCard.js';
 import UnsentTaps from './UnsentTaps.js';
 
 export default function ClockCard() {
@@ -21,6 +22,7 @@ export default function ClockCard() {
   const format = useFormat();
   const clock = useClockState(SECOND);
   const tap = useClockTap();
+  if (!clock.data && clock.isFetched) return <UnknownClockCard onTap={tap} />;
   return (
     <QueryState query={clock} rows={2}>
       {({ today, now, leftOpenAt, dayToFix }) => (

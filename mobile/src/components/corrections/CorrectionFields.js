@@ -6,14 +6,14 @@ import DateField from '../ui/DateField.js';
 import Field from '../ui/Field.js';
 import Stack from '../ui/Stack.js';
 
-export default function CorrectionFields({ action, canChooseType }) {
+export default function CorrectionFields({ action }) {
   const { t } = useTranslation('corrections');
   const { setValue } = useFormContext();
   const [type, reason] = useWatch({ name: ['type', 'reason'] });
   const usualReason = t(`reasons.${action === 'add' ? type : action}`);
   return (
     <>
-      {canChooseType && (
+      {action === 'change' && (
         <Field
           name="type"
           as={ChoiceChips}

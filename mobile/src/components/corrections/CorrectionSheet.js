@@ -66,7 +66,7 @@ export default function CorrectionSheet({ day, target, onClose }) {
           hint={t(`hints.${action}`, { context: target.event.review })}
         />
       )}
-      <CorrectionFields action={action} canChooseType={!shownEvent || action === 'change'} />
+      <CorrectionFields action={action} />
     </FormSheet>
   );
 }

@@ -9,6 +9,7 @@ import Chip from '../ui/Chip.js';
 import ReviewButtons from '../ui/ReviewButtons.js';
 import Row from '../ui/Row.js';
 import Text from '../ui/Text.js';
+import { showToast } from '../ui/toast.js';
 import { describeChange } from './describeChange.js';
 import PersonDayRow from './PersonDayRow.js';
 import RejectRequestSheet from './RejectRequestSheet.js';
@@ -19,9 +20,11 @@ export default function RequestCard({ request, withPerson }) {
   const { t } = useTranslation('corrections');
   const format = useFormat();
   const { user } = useSession();
-  const [rejected, setRejected] = useState(null);
+  const [isRejecting, setRejecting] = useState(false);
   const { id, status, reviewerName, reviewNote } = request;
-  const approve = useDecideRequest(id, 'approve');
+  const approve = useDecideRequest(id, 'approve', {
+    onSuccess: () => showToast({ message: t('saved') }),
+  });
   const cancel = useDecideRequest(id, 'cancel');
   return (
     <Card>
@@ -34,9 +37,9 @@ export default function RequestCard({ request, withPerson }) {
       {reviewNote && <Text variant="caption">{`${reviewerName}: ${reviewNote}`}</Text>}
       {request.canReview && (
         <ReviewButtons
-          busy={approve.isPending}
+          busy={approve.isPending || approve.isSuccess}
           onApprove={() => approve.mutate()}
-          onReject={() => setRejected(request)}
+          onReject={() => setRejecting(true)}
         />
       )}
       {status === 'pending' && request.userId === user.id && (
@@ -48,7 +51,7 @@ export default function RequestCard({ request, withPerson }) {
           onPress={() => cancel.mutate()}
         />
       )}
-      {rejected && <RejectRequestSheet request={rejected} onClose={() => setRejected(null)} />}
+      {isRejecting && <RejectRequestSheet request={request} onClose={() => setRejecting(false)} />}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import Text from '../ui/Text.js';
 import { describeChange } from './describeChange.js';
 import PersonDayRow from './PersonDayRow.js';
 
-export default function UnresolvedCard({ item, isRequested, onFix }) {
+export default function UnresolvedCard({ item, onFix }) {
   const { t } = useTranslation('corrections');
   const format = useFormat();
   return (
@@ -18,13 +18,7 @@ export default function UnresolvedCard({ item, isRequested, onFix }) {
         <Text variant="strong">{describeChange(item.event, { t, format })}</Text>
         <Chip tone="warning" label={t(`clock:causes.${item.cause}`)} />
       </Row>
-      {isRequested ? (
-        <Text variant="caption" color="muted">
-          {t('alreadyRequested')}
-        </Text>
-      ) : (
-        <Button variant="soft" label={t(item.event.review ? 'review' : 'addOut')} onPress={onFix} />
-      )}
+      <Button variant="soft" label={t(item.event.review ? 'review' : 'addOut')} onPress={onFix} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
-// A correction's `target` is an `event` to put right, the clock-in that `openedBy` a session with
-// no end, or neither, to add a clock-in. Its `day` has the person and their shift.
+// A correction's `target` is an `event` to put right, or the type that it is `adding`, perhaps to
+// end the session `openedBy` a clock-in. Its `day` has the person and their shift.
 import { OPPOSITE_TYPE } from '@punchline/rules/attendance/taps';
 import { HOUR, toIso } from '@punchline/rules/time';
 
@@ -13,16 +13,17 @@ export function actionsFor({ event }, isAdmin) {
   return [...adding, ...(event.review ? ['confirm'] : []), 'change', 'void'];
 }
 
-function likelyAddition(day, { event, openedBy }) {
+function likelyAddition(day, { event, adding, openedBy }) {
   const shiftStart = Date.parse(day.workStartsAt);
   if (event) {
     const hourBefore = Date.parse(event.at) - HOUR;
     const at = event.type === 'out' ? Math.min(shiftStart, hourBefore) : hourBefore;
     return { type: OPPOSITE_TYPE[event.type], at };
   }
-  if (!openedBy) return { type: 'in', at: shiftStart };
+  if (adding === 'in') return { type: 'in', at: shiftStart };
   const shiftEnd = day.workEndsAt ? Date.parse(day.workEndsAt) : shiftStart + USUAL_SHIFT;
-  return { type: 'out', at: Math.max(shiftEnd, Date.parse(openedBy.at) + HOUR) };
+  const hourIn = openedBy ? Date.parse(openedBy.at) + HOUR : 0;
+  return { type: 'out', at: Math.min(Math.max(shiftEnd, hourIn), Date.now()) };
 }
 
 function onTheWall(instant, format) {

@@ -9,7 +9,7 @@ function describeTimes({ inSince, firstIn, lastOut, isWorkday, status }, format,
   if (inSince) return t('inSince', { time: format.time(inSince) });
   if (lastOut) return `${format.time(firstIn)} – ${format.time(lastOut)}`;
   if (firstIn) return t('inAt', { time: format.time(firstIn) });
-  return !status && t(isWorkday ? 'notIn' : 'dayOff');
+  return !status && t(isWorkday ? 'clock:face.out' : 'clock:dayOff');
 }
 
 export default function DayRow({ row, onPress }) {

@@ -9,7 +9,7 @@ import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import { useSession } from '../../store/SessionContext.js';
 
-const targetOf = ({ event }) => (event.review ? { event } : { openedBy: event });
+const targetOf = ({ event }) => (event.review ? { event } : { adding: 'out', openedBy: event });
 
 export default function CorrectionsScreen() {
   const { t } = useTranslation('corrections');
@@ -17,12 +17,11 @@ export default function CorrectionsScreen() {
   const requests = usePendingRequests();
   const unresolved = useUnresolved(isAdmin);
   const [fixing, setFixing] = useState(null);
-  const asked = requests.data ?? [];
   return (
     <Screen title={t('title')} scroll={false}>
       <PagedList
         query={isAdmin && requests.data ? unresolved : requests}
-        items={[...asked, ...(unresolved.data ?? [])]}
+        items={[...(requests.data ?? []), ...(unresolved.data ?? [])]}
         empty={
           <EmptyState
             icon="checkmark-done-outline"
@@ -33,15 +32,9 @@ export default function CorrectionsScreen() {
         }
         renderItem={(item) =>
           item.cause ? (
-            <UnresolvedCard
-              item={item}
-              isRequested={asked.some(
-                ({ userId, date }) => userId === item.userId && date === item.date,
-              )}
-              onFix={() => setFixing(item)}
-            />
+            <UnresolvedCard item={item} onFix={() => setFixing(item)} />
           ) : (
-            <RequestCard withPerson request={item} />
+            <RequestCard key={item.id} withPerson request={item} />
           )
         }
       />

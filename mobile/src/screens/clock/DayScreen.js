@@ -8,6 +8,7 @@ import UnsentTaps from '../../components/clock/UnsentTaps.js';
 import CorrectionSheet from '../../components/corrections/CorrectionSheet.js';
 import CorrectionTrail from '../../components/corrections/CorrectionTrail.js';
 import DayRequests from '../../components/corrections/DayRequests.js';
+import WhichTimeSheet from '../../components/corrections/WhichTimeSheet.js';
 import Banner from '../../components/ui/Banner.js';
 import Button from '../../components/ui/Button.js';
 import QueryState from '../../components/ui/QueryState.js';
@@ -21,6 +22,7 @@ export default function DayScreen({ route }) {
   const { user, isAdmin } = useSession();
   const { date, userId = user.id } = route.params;
   const query = useDay({ date, userId });
+  const [isChoosing, setChoosing] = useState(false);
   const [target, setTarget] = useState(null);
   const day = query.data;
   const isOwn = userId === user.id;
@@ -31,9 +33,9 @@ export default function DayScreen({ route }) {
       footer={
         onCorrect && (
           <Button
-            icon={isAdmin ? 'add' : 'create-outline'}
-            label={t(isAdmin ? 'addTime' : 'request.ask')}
-            onPress={() => onCorrect({ openedBy: day.sessions.find((pair) => !pair.out)?.in })}
+            icon="create-outline"
+            label={t(isAdmin ? 'correct' : 'request.ask')}
+            onPress={() => setChoosing(true)}
           />
         )
       }
@@ -51,6 +53,9 @@ export default function DayScreen({ route }) {
           </>
         )}
       </QueryState>
+      {isChoosing && (
+        <WhichTimeSheet day={day} onChoose={setTarget} onClose={() => setChoosing(false)} />
+      )}
       {target && <CorrectionSheet day={day} target={target} onClose={() => setTarget(null)} />}
     </Screen>
   );
