@@ -121,3 +121,19 @@ test('reopening a month needs a reason, which the audit log shows', async ({
   await expect(text(page, 'Reason: A sick note came late')).toBeVisible();
   await expect(text(page, /grace/i)).toBeHidden();
 });
+
+test('a new business starts on its first month, and has nobody to pay before it', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.admin, { path: '/payroll-export' });
+  await expect(button(page, 'Period: This month')).toBeVisible();
+  await choose(page, 'Period', 'Last month');
+  await expect(text(page, 'Nobody to pay')).toBeVisible();
+
+  await page.goto('/month-close');
+  await expect(text(page, 'Still running')).toBeVisible();
+  await tap(page, /^Previous/);
+  await expect(text(page, 'Nobody to pay')).toBeVisible();
+  await expect(button(page, 'Lock month')).toBeHidden();
+});

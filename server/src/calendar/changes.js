@@ -1,11 +1,11 @@
 import { EFFECTIVE_WITHIN_DAYS } from '@punchline/rules/schemas/schedules';
 import { addDays } from '@punchline/rules/time';
-import { recheckDays } from '../corrections/unresolved.js';
 import { ruleBroken } from '../http/errors.js';
-import { keepingLockedMonths } from '../monthLocks/guard.js';
+import { keepingLockedCalendar } from '../monthLocks/guard.js';
 import { publish } from '../notifications/publish.js';
 import { activeUserIds } from '../users/queries.js';
 import { loadCalendar } from './calendar.js';
+import { pairingMovedDays } from './movedDays.js';
 
 export const todayIn = ({ db, clock }, orgId) => loadCalendar(db, orgId, clock()).today();
 
@@ -33,8 +33,8 @@ export const announceOrganisationChange = (context, orgId) =>
 
 /** Runs a change that may move where days begin and end. `reach` is `{ orgId, userIds?, from }`. */
 export const reshapingDays = (context, reach, change) =>
-  keepingLockedMonths(context, reach, () => {
-    change();
-    recheckDays(context, reach);
+  keepingLockedCalendar(context, reach, () => {
+    if (context.isPreview) change();
+    else pairingMovedDays(context, reach, change);
     announceOrganisationChange(context, reach.orgId);
   });

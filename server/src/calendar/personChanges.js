@@ -1,7 +1,7 @@
 // Call these in the transaction that changes the person, before their row is written.
 import { HOUR } from '@punchline/rules/time';
-import { recheckDays } from '../corrections/unresolved.js';
 import { todayIn } from './changes.js';
+import { pairingMovedDays } from './movedDays.js';
 import { pinExpectation, restartExpectation, storeExcusal, storeTeamChange } from './queries.js';
 
 // A switch that is put back this soon was a slip, and must not cost the record of absences.
@@ -10,14 +10,11 @@ const SLIP = HOUR;
 /** The person follows their new team's schedule from today. Earlier days keep the old team's. */
 export function recordTeamChange(context, person, teamId) {
   if (teamId === person.teamId) return;
-  const fromDate = todayIn(context, person.orgId);
-  storeTeamChange(context.db, {
-    userId: person.id,
-    earlierTeamId: person.teamId,
-    teamId,
-    fromDate,
-  });
-  recheckDays(context, { orgId: person.orgId, userIds: [person.id], from: fromDate });
+  const { id: userId, orgId, teamId: earlierTeamId } = person;
+  const from = todayIn(context, orgId);
+  pairingMovedDays(context, { orgId, userIds: [userId], from }, () =>
+    storeTeamChange(context.db, { userId, earlierTeamId, teamId, fromDate: from }),
+  );
 }
 
 /**

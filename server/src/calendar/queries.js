@@ -7,6 +7,10 @@ const LISTED = 'IN (SELECT value FROM json_each(?))';
 const EXPECTED_SINCE = `iif(expectedToClockIn,
   coalesce((SELECT since FROM expectationStarts WHERE userId = users.id), joinedAt), NULL)`;
 
+/** Deactivated people too, since the days that they worked still count. */
+export const everyoneIn = (db, orgId) =>
+  sql(db, 'SELECT id FROM users WHERE orgId = ?').pluck().all(orgId);
+
 /** All that makes one person's calendar differ from another's. */
 export function calendarPeople(db, userIds) {
   const ids = JSON.stringify(userIds);

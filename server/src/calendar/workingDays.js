@@ -1,11 +1,13 @@
-import { MINUTES_IN_DAY, shiftMinutes } from '@punchline/rules/attendance/shifts';
+import {
+  EARLY_ARRIVAL_MINUTES,
+  MINUTES_IN_DAY,
+  shiftMinutes,
+} from '@punchline/rules/attendance/shifts';
 import { MONDAY_TO_FRIDAY } from '@punchline/rules/schemas/schedules';
 import { HOUR, MINUTE } from '@punchline/rules/time';
 
 /** A move across the date line can swallow a day, so a day's start depends on the two before it. */
 export const DATES_BEFORE = 2;
-
-const EARLY_ARRIVAL_MINUTES = 120;
 
 const toDuration = (hours) => (hours === null ? null : Math.round(hours * HOUR));
 
@@ -25,7 +27,7 @@ export const usualShift = (start) =>
  * from nights to days. Then it ends in time for an early arrival, though never during its shift.
  */
 function turnoverBetween(shift, isScheduled, nextShift) {
-  const shiftEnd = isScheduled ? shift.end - MINUTES_IN_DAY : 0;
+  const shiftEnd = isScheduled ? shift.end - MINUTES_IN_DAY : -Infinity;
   const earlyArrival = nextShift.start - EARLY_ARRIVAL_MINUTES;
   return Math.min(shift.turnover, Math.max(nextShift.turnover, earlyArrival, shiftEnd));
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { announceOrganisationChange } from '../calendar/changes.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';
-import { keepingLockedMonths } from '../monthLocks/guard.js';
+import { keepingLockedCalendar } from '../monthLocks/guard.js';
 import { auditSchedule } from '../schedules/audit.js';
 import {
   findHoliday,
@@ -20,7 +20,7 @@ export const readHoliday = ({ db }, actor, id) => orNotFound(findHoliday(db, act
 
 function changeHolidays(context, { orgId }, dates, change) {
   const sorted = dates.toSorted();
-  return keepingLockedMonths(context, { orgId, from: sorted[0], to: sorted.at(-1) }, () => {
+  return keepingLockedCalendar(context, { orgId, from: sorted[0], to: sorted.at(-1) }, () => {
     announceOrganisationChange(context, orgId);
     return change();
   });

@@ -16,6 +16,12 @@ const listUnresolvedDays = (team) =>
     )
     .sort((a, b) => a.date.localeCompare(b.date));
 
+/** They are no part of the month's figures, so a lock would otherwise hide them. */
+const countTapsAfterLock = (team) =>
+  team
+    .flatMap(({ days }) => days.flatMap((day) => day.flagged))
+    .filter(({ cause }) => cause === 'month_locked').length;
+
 function read(db, { actor, month }, now) {
   const { orgId } = actor;
   const range = monthRange(month);
@@ -32,6 +38,7 @@ function read(db, { actor, month }, now) {
     people: team.length,
     totals: figuresOfTeam(team),
     unresolvedDays: listUnresolvedDays(team).slice(0, MOST_DAYS_LISTED),
+    tapsAfterLock: countTapsAfterLock(team),
     ...countPendingRequests(db, { orgId, ...range }),
   };
 }

@@ -4,8 +4,10 @@ import { spanOf } from '../attendance/figures.js';
 import { isOnRecord } from '../attendance/team.js';
 import { attendanceOfMany } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
+import { attendanceBeforeAndAfter, watchDays } from '../calendar/comparison.js';
+import { everyoneIn } from '../calendar/queries.js';
 import { conflict } from '../http/errors.js';
-import { everyoneIn, lockedMonths } from './queries.js';
+import { lockedMonths } from './queries.js';
 
 // An event can close the session of the day before, and hours move the rest of a week's overtime.
 const REACH_BACK_DAYS = 2;
@@ -16,38 +18,60 @@ export const isMonthLocked = (db, orgId, month) => lockedMonths(db, orgId).inclu
 function isWithinReach(month, { from, to }) {
   const days = monthRange(month);
   return (
-    (!from || addDays(from, -REACH_BACK_DAYS) <= days.to) &&
+    addDays(from, -REACH_BACK_DAYS) <= days.to &&
     (!to || addDays(to, REACH_AHEAD_DAYS) >= days.from)
   );
 }
 
-/** Everything that an export says about a day. */
-const exported = (day) => [isOnRecord(day), day.status, spanOf(day), totalDays([day])];
+/** Everything that an export says about some days. */
+const exported = (days) =>
+  JSON.stringify(days.map((day) => [isOnRecord(day), day.status, spanOf(day), totalDays([day])]));
 
-function monthFigures(db, { orgId, userIds, month, now }) {
-  const summarise = (days) => JSON.stringify(days.map(exported));
-  const query = { userIds, ...monthRange(month), now, summarise };
-  return [...attendanceOfMany(db, loadCalendar(db, orgId, now), query).values()].join();
+// A watcher notes a month before a change, and gives a test of whether it differs afterwards.
+
+function watchRecords(db, calendar, month) {
+  const query = { ...month, summarise: exported };
+  const read = (current) => [...attendanceOfMany(db, current, query).values()].join();
+  const before = read(calendar);
+  return (changedCalendar) => read(changedCalendar) !== before;
 }
 
-/**
- * Runs `change()` in a transaction and gives its result, or undoes it with a 409 if a locked
- * month's figures would differ. `userIds` and the days `from` and `to` say what the change touches;
- * each one left out means all, which is slower.
- */
-export function keepingLockedMonths(context, { orgId, userIds, from, to }, change) {
-  const { db } = context;
-  return context.transaction(() => {
-    const months = lockedMonths(db, orgId).filter((month) => isWithinReach(month, { from, to }));
+function watchCalendar(db, calendar, month) {
+  const changedIn = watchDays(calendar, month);
+  return (changedCalendar) =>
+    changedIn(changedCalendar).some((person) => {
+      const [before, after] = attendanceBeforeAndAfter(db, person, month.now);
+      return exported(before) !== exported(after);
+    });
+}
+
+const guardWith = (watch) => (context, reach, change) =>
+  context.transaction(() => {
+    const { db } = context;
+    const { orgId } = reach;
+    const months = lockedMonths(db, orgId).filter((month) => isWithinReach(month, reach));
     if (!months.length) return change();
 
-    const watched = { orgId, userIds: userIds ?? everyoneIn(db, orgId), now: context.clock() };
-    const read = (month) => monthFigures(db, { ...watched, month });
-    const before = months.map(read);
+    const now = context.clock();
+    const userIds = reach.userIds ?? everyoneIn(db, orgId);
+    const before = loadCalendar(db, orgId, now);
+    const differs = months.map((month) =>
+      watch(db, before, { ...monthRange(month), userIds, now }),
+    );
     const result = change();
-    const month = months.find((locked, index) => read(locked) !== before[index]);
+    const after = loadCalendar(db, orgId, now);
+    const month = months.find((_, index) => differs[index](after));
     if (month)
       throw conflict('payroll:errors.month_locked', { params: { month }, details: { month } });
     return result;
   });
-}
+
+/**
+ * `(context, { orgId, userIds?, from, to? }, change)` runs `change()` in a transaction and gives its
+ * result, or undoes it with a 409 if a locked month's figures would differ. The people and days say
+ * what the change touches.
+ */
+export const keepingLockedMonths = guardWith(watchRecords);
+
+/** The same for a change that touches no event or leave. It reads only those whose days it alters. */
+export const keepingLockedCalendar = guardWith(watchCalendar);

@@ -26,10 +26,6 @@ export const deleteLock = (db, orgId, month) =>
 export const lockedMonths = (db, orgId) =>
   sql(db, 'SELECT month FROM monthLocks WHERE orgId = ? ORDER BY month').pluck().all(orgId);
 
-/** Deactivated people too, since a lock covers the days that they worked. */
-export const everyoneIn = (db, orgId) =>
-  sql(db, 'SELECT id FROM users WHERE orgId = ?').pluck().all(orgId);
-
 /** Undecided requests that touch a range of days. */
 export const countPendingRequests = (db, range) =>
   sql(

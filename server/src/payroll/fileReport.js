@@ -1,9 +1,10 @@
 import { figuresOf, spanOf, toFigures } from '../attendance/figures.js';
 import { DAY_COLUMNS, createCells } from '../attendance/sheet.js';
 import { isOnRecord, teamAttendance } from '../attendance/team.js';
+import { attendanceInTurn } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { translatorFor } from '../i18n.js';
-import { toSpreadsheet } from '../reports/spreadsheet.js';
+import { toCsv, toSpreadsheet } from '../reports/spreadsheet.js';
 
 const FIGURES = {
   daysWorked: (figures) => figures.present,
@@ -24,42 +25,54 @@ const FIGURE_READERS = Object.values(FIGURES);
 
 const figureCells = (figures) => FIGURE_READERS.map((readFigure) => readFigure(figures));
 
+/** Each yields its rows in batches, so that a year of everyone's days is never held at once. */
 const LAYOUTS = {
-  summary: (team, cells) => [
-    cells.header(['staffNumber', 'name', ...Object.keys(FIGURES)]),
-    ...team.map(({ staffNumber, name, totals }) => [
-      staffNumber,
-      name,
-      ...figureCells(toFigures(totals)),
-    ]),
-  ],
-  days: (team, cells) => [
-    cells.header(['staffNumber', 'name', 'date', ...DAY_COLUMNS, ...Object.keys(FIGURES)]),
-    ...team.flatMap(({ staffNumber, name, days }) =>
-      days
-        .filter(isOnRecord)
-        .map((day) =>
-          [staffNumber, name, day.date].concat(
-            cells.day(day.status, spanOf(day)),
-            figureCells(figuresOf([day])),
-          ),
-        ),
-    ),
-  ],
+  *summary({ team, cells }) {
+    yield [cells.header(['staffNumber', 'name', ...Object.keys(FIGURES)])];
+    yield team.map(({ staffNumber, name, totals }) =>
+      [staffNumber, name].concat(figureCells(toFigures(totals))),
+    );
+  },
+  *days({ team, cells, timesheets }) {
+    yield [cells.header(['staffNumber', 'name', 'date', ...DAY_COLUMNS, ...Object.keys(FIGURES)])];
+    for (const [userId, days] of timesheets) {
+      const { staffNumber, name } = team.find((person) => person.userId === userId);
+      const toRow = (day) =>
+        [staffNumber, name, day.date].concat(
+          cells.day(day.status, spanOf(day)),
+          figureCells(figuresOf([day])),
+        );
+      yield days.filter(isOnRecord).map(toRow);
+    }
+  },
 };
 
-/** A workbook has a sheet for each layout, and a CSV the one that was asked for. */
-function read(db, { actor, from, to, format, layout, language }, now) {
-  const layouts = format === 'xlsx' ? Object.keys(LAYOUTS) : [layout];
+/** A CSV holds the layout that was asked for, and a workbook has a sheet for each. */
+const FORMATS = {
+  csv: {
+    read: (source, { layout }) =>
+      Array.from(LAYOUTS[layout](source), (rows, index) => toCsv(rows, { bom: index === 0 })),
+    render: (parts) => parts.join(''),
+  },
+  xlsx: {
+    read: (source, { language }) =>
+      Object.entries(LAYOUTS).map(([layout, batchesOf]) => ({
+        name: translatorFor(language)(`payroll:sheets.${layout}`),
+        rows: [...batchesOf(source)].flat(),
+      })),
+    render: (sheets) => toSpreadsheet('xlsx', sheets),
+  },
+};
+
+function read(db, query, now) {
+  const { actor, from, to, format, language } = query;
   const calendar = loadCalendar(db, actor.orgId, now);
-  const totalsOnly = !layouts.includes('days');
-  const team = teamAttendance(db, calendar, { actor, totalsOnly, from, to, now });
-  return layouts.map((name) => ({
-    name: translatorFor(language)(`payroll:sheets.${name}`),
-    rows: LAYOUTS[name](team, createCells(calendar, language)),
-  }));
+  const team = teamAttendance(db, calendar, { actor, totalsOnly: true, from, to, now });
+  const userIds = team.map((person) => person.userId);
+  const timesheets = attendanceInTurn(db, calendar, { userIds, from, to, now });
+  return FORMATS[format].read({ team, timesheets, cells: createCells(calendar, language) }, query);
 }
 
-const render = (sheets, { format }) => toSpreadsheet(format, sheets);
+const render = (content, { format }) => FORMATS[format].render(content);
 
 export default { url: import.meta.url, read, render };

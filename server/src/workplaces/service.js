@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { recordAudit } from '../audit/record.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';
 import { publish } from '../notifications/publish.js';
@@ -7,11 +8,21 @@ import { deleteWorkplace, findWorkplace, storeWorkplace, workplacesOf } from './
 
 const MOST_WORKPLACES = 200;
 
-function announce(context, actor, action, { id, name, lat, lng, radius }, old) {
-  const params = { name, lat, lng, radius, old };
+// Five decimals of a degree are about a metre.
+const rounded = (degrees) => Number(degrees.toFixed(5));
+
+const forAudit = ({ name, lat, lng, radius }) => ({
+  name,
+  lat: rounded(lat),
+  lng: rounded(lng),
+  radius,
+});
+
+function announce(context, actor, action, workplace, old) {
+  const params = { ...forAudit(workplace), old: old && forAudit(old) };
   recordAudit(context, actor, { area: 'setting', key: `workplaces:audit.${action}`, params });
   const viewers = activeAdminIds(context.db, actor.orgId);
-  publish(context, { event: 'workplace.changed', refId: id, viewers });
+  publish(context, { event: 'workplace.changed', refId: workplace.id, viewers });
 }
 
 export const readWorkplace = ({ db }, actor, id) => orNotFound(findWorkplace(db, actor.orgId, id));
@@ -34,6 +45,7 @@ export const changeWorkplace = (context, actor, id, changes) =>
   context.transaction(() => {
     const old = readWorkplace(context, actor, id);
     const workplace = { ...old, ...changes };
+    if (isDeepStrictEqual(workplace, old)) return old;
     storeWorkplace(context.db, workplace);
     announce(context, actor, 'changed', workplace, old);
     return workplace;

@@ -73,3 +73,22 @@ test('C11: on a move from nights to days, the last night and the first day both 
   assert.deepEqual(statuses(employee, '2027-03-01', '2027-03-02'), ['present', 'present']);
   assert.deepEqual(hours(employee, '2027-03-01', '2027-03-02'), [10, 8]);
 });
+
+test('arriving just before a shift that starts at midnight counts for that shift', async (t) => {
+  const { employee, putOn, work, statuses, hours } = await calendarCompany(t);
+  const fromMonday = { userId: employee.id, effectiveFrom: '2027-03-08' };
+  await putOn({ ...OFFICE, start: '00:00', end: '08:00' }, fromMonday);
+  await work(employee, '2027-03-07T23:45Z', '2027-03-08T08:00Z');
+  await work(employee, '2027-03-08T23:30Z', '2027-03-09T08:00Z');
+  await work(employee, '2027-03-10T00:15Z', '2027-03-10T08:00Z');
+  const range = [employee, '2027-03-07', '2027-03-10'];
+  assert.deepEqual(statuses(...range), [null, 'present', 'present', 'late']);
+  assert.deepEqual(hours(...range), [0, 8.25, 8.5, 7.75]);
+});
+
+test('a schedule that fills the whole day still turns over at midnight', async (t) => {
+  const { employee, putOn, work, hours } = await calendarCompany(t);
+  await putOn({ ...OFFICE, start: '00:00', end: '23:59' }, { userId: employee.id });
+  await work(employee, '2027-03-02T15:59Z', '2027-03-02T23:59Z');
+  assert.deepEqual(hours(employee, '2027-03-02', '2027-03-03'), [8, 0]);
+});

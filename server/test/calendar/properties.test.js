@@ -7,6 +7,8 @@ import { MINUTE, addDays } from '@punchline/rules/time';
 import fc from 'fast-check';
 import { attendanceOfMany } from '../../src/calendar/attendance.js';
 import { loadCalendar } from '../../src/calendar/calendar.js';
+import { pairedDays } from '../../src/clock/pairing.js';
+import { noteUnresolved } from '../../src/corrections/unresolved.js';
 import { updateOrganisation } from '../../src/organisation/service.js';
 import { assignSchedule } from '../../src/schedules/assignments.js';
 import { createSchedule } from '../../src/schedules/service.js';
@@ -44,8 +46,9 @@ const change = fc.oneof(
 );
 
 /** Checks a property of the calendar, with each run's changes undone after it. */
-async function checkCalendar(t, extra, check) {
-  const { db, context, admin, employee, clock } = await calendarCompany(t);
+async function checkCalendar(t, extra, check, taps = []) {
+  const { db, context, admin, employee, clock, work } = await calendarCompany(t);
+  await work(employee, ...taps);
   clock.set('2027-04-12T12:00Z');
   const calendar = () => loadCalendar(db, admin.user.orgId, clock());
 
@@ -59,7 +62,7 @@ async function checkCalendar(t, extra, check) {
     db.exec('BEGIN');
     try {
       changes.forEach(apply);
-      check(value, { apply, calendar, userId: employee.id });
+      check(value, { apply, calendar, db, userId: employee.id });
     } finally {
       db.exec('ROLLBACK');
     }
@@ -89,6 +92,21 @@ test('C11: a change leaves earlier days alone, but for cutting the idle end of t
     assert.deepEqual(after, before.with(-1, { ...before.at(-1), endsAt: eve.endsAt }));
     assert.ok(!eve.isScheduled || eve.endsAt >= Math.min(eve.workEndsAt, eve.outCountsUntil));
   }));
+
+test('after any changes, what is listed as unresolved is what pairing every day would find', (t) =>
+  checkCalendar(
+    t,
+    change,
+    (last, { apply, calendar, db, userId }) => {
+      const listed = () =>
+        db.prepare('SELECT date, eventId, cause FROM unresolvedEvents ORDER BY 1, 2').all();
+      apply(last);
+      const kept = listed();
+      noteUnresolved(db, userId, pairedDays(db, calendar(), userId, FROM, TO));
+      assert.deepEqual(kept, listed());
+    },
+    fc.sample(fc.noBias(instant), { seed: 6, numRuns: 14 }).sort((a, b) => a - b),
+  ));
 
 test('reading many people at once gives the same figures as reading each alone', async (t) => {
   const { db, admin, employee, outsider, supervisor, clock, putOn, days } =

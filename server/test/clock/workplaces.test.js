@@ -40,3 +40,11 @@ test('workplaces are for the organisation’s own Admins', async (t) => {
   await admin.delete(`/workplaces/${id}`);
   assert.deepEqual((await admin.get('/workplaces')).items, []);
 });
+
+test('the audit log gives a position to the metre, and skips a save that changes nothing', async (t) => {
+  const { admin } = await clockFor(t);
+  const { id } = await admin.post('/workplaces', { ...SHOP, lat: 51.507351234567 });
+  await admin.patch(`/workplaces/${id}`, { radius: SHOP.radius });
+  const [latest] = (await admin.get('/audit-log')).items;
+  assert.equal(latest.text, 'Added the workplace Shop (100 m around 51.50735, 0)');
+});

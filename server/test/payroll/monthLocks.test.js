@@ -119,3 +119,14 @@ test('locks are for Admins, and for their own organisation alone', async (t) => 
   assert.equal((await stranger.send(...reopen)).status, 404);
   assert.deepEqual((await stranger.get('/month-locks')).items, []);
 });
+
+test('month close counts the taps that arrived after the lock, also once it is reopened', async (t) => {
+  const { admin, employee } = await lockedWithOpenDay(t);
+  const count = async () => (await admin.get(`/reports/month-close?month=${month}`)).tapsAfterLock;
+  assert.equal(await count(), 0);
+  const tap = { type: 'in', at: '2027-03-31T09:00:00Z', source: 'queued', clientId: 'late' };
+  await employee.post('/clock-events', tap);
+  assert.equal(await count(), 1);
+  await admin.post(`/month-locks/${month}/reopen`, { reason: 'A late tap' });
+  assert.equal(await count(), 1);
+});

@@ -1,27 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { usePayroll } from '../../api/payroll.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import TotalsCard from '../attendance/TotalsCard.js';
 import Banner from '../ui/Banner.js';
 import QueryState from '../ui/QueryState.js';
 import Section from '../ui/Section.js';
+import NobodyToPay from './NobodyToPay.js';
 
 /** What the file will add up to, and whether that can still change. */
 export default function PayrollPreview({ range }) {
   const { t } = useTranslation('payroll');
+  const format = useFormat();
   const payroll = usePayroll(range);
   return (
-    <Section title={t('totals')}>
+    <Section title={format.range(range.from, range.to)}>
       <QueryState query={payroll} rows={2}>
-        {({ totals, rows, locked }) => (
-          <>
-            <TotalsCard totals={totals} people={rows.length} />
-            <Banner
-              tone={locked ? 'success' : 'warning'}
-              icon={locked ? 'lock-closed' : 'lock-open'}
-              message={t(locked ? 'export.final' : 'export.mayChange')}
-            />
-          </>
-        )}
+        {({ totals, rows, locked }) =>
+          rows.length === 0 ? (
+            <NobodyToPay />
+          ) : (
+            <>
+              <TotalsCard totals={totals} people={rows.length} />
+              <Banner
+                tone={locked ? 'success' : 'warning'}
+                icon={locked ? 'lock-closed' : 'lock-open'}
+                message={t(locked ? 'export.final' : 'export.mayChange')}
+              />
+            </>
+          )
+        }
       </QueryState>
     </Section>
   );

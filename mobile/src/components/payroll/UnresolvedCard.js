@@ -7,8 +7,8 @@ import ListCard from '../ui/ListCard.js';
 import ListRow from '../ui/ListRow.js';
 import Section from '../ui/Section.js';
 
-export const countUnresolved = ({ totals, pendingLeave, pendingCorrections }) =>
-  totals.unresolved + pendingLeave + pendingCorrections;
+export const countUnresolved = ({ totals, pendingLeave, pendingCorrections, tapsAfterLock }) =>
+  totals.unresolved + pendingLeave + pendingCorrections + tapsAfterLock;
 
 /** What could still change the month. Each row opens the place to settle it. */
 export default function UnresolvedCard({ review }) {
@@ -22,6 +22,7 @@ export default function UnresolvedCard({ review }) {
   const moreDays = review.totals.unresolved - review.unresolvedDays.length;
   const lists = [
     { key: 'moreDays', count: moreDays, icon: 'alert-circle-outline', to: ['Corrections'] },
+    { key: 'afterLock', count: review.tapsAfterLock, icon: 'time-outline', to: ['Corrections'] },
     {
       key: 'corrections',
       count: review.pendingCorrections,

@@ -24,7 +24,7 @@ export default function ScheduleHoursCard({ schedule }) {
           })}
         />
       )}
-      {turnover > 0 && (
+      {turnover !== 0 && (
         <DetailRow label={t('fields.turnover')} value={format.clock(toTimeOfDay(turnover))} />
       )}
       {isOvernight(schedule) && <Banner icon="moon" message={t('overnight')} />}

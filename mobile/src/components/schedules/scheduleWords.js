@@ -19,8 +19,9 @@ export function describeWorkdays({ workdays }, format) {
   return `${format.weekday(first)} – ${format.weekday(last)}`;
 }
 
+/** A line never breaks inside a time. */
 export const describeTimes = ({ start, end }, format) =>
-  `${format.clock(start)} – ${format.clock(end)}`;
+  `${format.clock(start)} – ${format.clock(end)}`.replaceAll(' ', '\u00a0');
 
 /** The props of a `ListRow` that shows a schedule. */
 export const scheduleRow = (schedule, format) => ({

@@ -1,4 +1,4 @@
-import { addMonths, monthOf } from '@punchline/rules/time';
+import { monthOf } from '@punchline/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMonthClose } from '../../api/payroll.js';
@@ -6,8 +6,10 @@ import MonthStepper from '../../components/attendance/MonthStepper.js';
 import TotalsCard from '../../components/attendance/TotalsCard.js';
 import LockButton from '../../components/payroll/LockButton.js';
 import MonthStateCard from '../../components/payroll/MonthStateCard.js';
+import NobodyToPay from '../../components/payroll/NobodyToPay.js';
 import ReopenSheet from '../../components/payroll/ReopenSheet.js';
 import UnresolvedCard from '../../components/payroll/UnresolvedCard.js';
+import { useMonthToPay } from '../../components/payroll/useMonthToPay.js';
 import Button from '../../components/ui/Button.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
@@ -17,10 +19,11 @@ import { useFormat } from '../../hooks/useFormat.js';
 export default function MonthCloseScreen({ navigation }) {
   const { t } = useTranslation('payroll');
   const thisMonth = monthOf(useFormat().today());
-  const [month, setMonth] = useState(addMonths(thisMonth, -1));
+  const [month, setMonth] = useState(useMonthToPay());
   const [reopening, setReopening] = useState(false);
   const review = useMonthClose(month);
 
+  const isEmpty = review.data?.people === 0 && !review.data.lock;
   const footers = {
     open: <LockButton review={review.data} />,
     locked: (
@@ -36,18 +39,22 @@ export default function MonthCloseScreen({ navigation }) {
   };
 
   return (
-    <Screen title={t('close.title')} footer={footers[review.data?.state]}>
+    <Screen title={t('close.title')} footer={!isEmpty && footers[review.data?.state]}>
       <MonthStepper month={month} last={thisMonth} onChange={setMonth} />
       <QueryState query={review}>
-        {(data) => (
-          <>
-            <MonthStateCard review={data} />
-            <UnresolvedCard review={data} />
-            <Section title={t('totals')}>
-              <TotalsCard totals={data.totals} people={data.people} />
-            </Section>
-          </>
-        )}
+        {(data) =>
+          isEmpty ? (
+            <NobodyToPay />
+          ) : (
+            <>
+              <MonthStateCard review={data} />
+              <UnresolvedCard review={data} />
+              <Section title={t('totals')}>
+                <TotalsCard totals={data.totals} people={data.people} />
+              </Section>
+            </>
+          )
+        }
       </QueryState>
       {reopening && <ReopenSheet month={month} onClose={() => setReopening(false)} />}
     </Screen>

@@ -10,21 +10,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePayrollDownload } from '../../api/payroll.js';
 import PayrollPreview from '../../components/payroll/PayrollPreview.js';
+import { useMonthToPay } from '../../components/payroll/useMonthToPay.js';
 import Button from '../../components/ui/Button.js';
 import ChoiceChips from '../../components/ui/ChoiceChips.js';
 import RangeField, { BOUNDED_PRESETS, presetRange } from '../../components/ui/RangeField.js';
 import Screen from '../../components/ui/Screen.js';
 import { useFormat } from '../../hooks/useFormat.js';
 
-function firstRange(params, today) {
-  const month = monthQuery.safeParse(params).data?.month;
-  return month ? { preset: 'custom', ...monthRange(month) } : presetRange('lastMonth', today);
+function rangeOf(month, today) {
+  const days = monthRange(month);
+  const presets = ['lastMonth', 'thisMonth'].map((preset) => presetRange(preset, today));
+  return presets.find(({ from }) => from === days.from) ?? { preset: 'custom', ...days };
 }
 
 export default function PayrollExportScreen({ route }) {
   const { t } = useTranslation('payroll');
   const today = useFormat().today();
-  const [range, setRange] = useState(() => firstRange(route.params, today));
+  const monthToPay = useMonthToPay();
+  const month = monthQuery.safeParse(route.params).data?.month ?? monthToPay;
+  const [range, setRange] = useState(() => rangeOf(month, today));
   const [format, setFormat] = useState('xlsx');
   const [layout, setLayout] = useState('summary');
   const download = usePayrollDownload();
