@@ -17,6 +17,6 @@ export const clockRoutes = [
     path: 'workplaces',
     component: WorkplacesScreen,
     roles: ADMINS,
-    menu: { section: 'attendance', icon: 'location-outline', label: 'clock:workplaces.title' },
+    menu: { section: 'workRules', icon: 'location-outline', label: 'clock:workplaces.title' },
   },
 ];
