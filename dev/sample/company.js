@@ -7,10 +7,20 @@ import { planLeave } from './leave.js';
 import { planReminders } from './reminders.js';
 import { planClock } from './clock.js';
 import { planLeads } from './leads.js';
-import { addPeople } from './people.js';
+import { addPeople, planInvites } from './people.js';
+import { planWebForms } from './webForms.js';
 
 const HISTORY_DAYS = 90;
-const PLANS = [planCalendar, planLeave, planClock, planLeads, planReminders, planAnnouncements];
+const PLANS = [
+  planCalendar,
+  planLeave,
+  planClock,
+  planLeads,
+  planReminders,
+  planWebForms,
+  planAnnouncements,
+  planInvites,
+];
 
 /**
  * Lives through a company's last months on a memory server, by way of its API. Each plan books
@@ -30,6 +40,7 @@ export async function fillSampleCompany(server) {
   for (const plan of PLANS) {
     await plan({
       ...company,
+      server,
       now,
       today,
       days,

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes.js';
 import { announcementRoutes } from './announcements/routes.js';
 import { attendanceRoutes } from './attendance/routes.js';
+import { attentionRoutes } from './attention/routes.js';
 import { auditRoutes } from './audit/routes.js';
 import { backupRoutes } from './backups/routes.js';
 import { clockRoutes } from './clock/routes.js';
@@ -10,6 +11,8 @@ import { holidayRoutes } from './holidays/routes.js';
 import { importRoutes } from './imports/routes.js';
 import { inviteRoutes } from './invites/routes.js';
 import { leadExportRoutes } from './leadExport/routes.js';
+import { enquiryRoutes } from './leadForms/publicRoutes.js';
+import { leadFormRoutes } from './leadForms/routes.js';
 import { leadReportRoutes } from './leadReports/routes.js';
 import { leadRoutes } from './leads/routes.js';
 import { leaveRoutes } from './leave/routes.js';
@@ -28,15 +31,18 @@ export const routes = [
   ...accountRoutes,
   ...announcementRoutes,
   ...attendanceRoutes,
+  ...attentionRoutes,
   ...auditRoutes,
   ...backupRoutes,
   ...clockRoutes,
   ...correctionRoutes,
+  ...enquiryRoutes,
   ...healthRoutes,
   ...holidayRoutes,
   ...importRoutes,
   ...inviteRoutes,
   ...leadExportRoutes,
+  ...leadFormRoutes,
   ...leadReportRoutes,
   ...leadRoutes,
   ...leaveRoutes,

@@ -10,10 +10,12 @@ import { usePagedList, useResource } from './reads.js';
 
 // A lead shows its next reminder and its owner's name, and a change of team changes who sees it.
 const live = ['lead.updated', 'reminder.changed', 'status.changed', 'people.changed'];
+export const ATTENTION_EVENTS = [...live, 'leave.reviewed', 'attention.changed'];
 const DUPLICATES = '/leads/duplicates';
 const DUPLICATE_CHECK_MS = 2000;
 
 const itemsOf = (page) => page.items;
+const liveFor = (filters) => (filters.attention ? ATTENTION_EVENTS : live);
 
 /** The phone's copy of the person's own leads. The server sends it again only when it changed. */
 export function useOwnLeads() {
@@ -42,7 +44,7 @@ export function useOwnLeads() {
 export const useLeadPages = (filters, options) =>
   usePagedList('/leads', {
     params: filters,
-    live,
+    live: liveFor(filters),
     placeholderData: keepPreviousData,
     // Each pause in typing makes a query, and few are wanted twice.
     ...(filters.q && { gcTime: MINUTE }),
@@ -82,7 +84,7 @@ export function useLeads(filters) {
 }
 
 export const useLeadCount = (filters, options) =>
-  useResource('/leads/count', { params: filters, live, ...options });
+  useResource('/leads/count', { params: filters, live: liveFor(filters), ...options });
 
 /** One lead with its unsent changes. It shows at once from a list, and offline from the copy. */
 export function useLead(id) {

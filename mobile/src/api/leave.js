@@ -4,6 +4,7 @@ import { useWrite } from './useWrite.js';
 const CHANGES = ['leave.requested', 'leave.reviewed', 'leave.changed'];
 // Holidays and schedules recount leave, and roles and teams decide who reviews it.
 const live = [...CHANGES, 'organisation.changed', 'people.changed'];
+const liveWithFollowUps = [...live, 'reminder.changed'];
 
 const APPROVALS_A_PAGE = 10;
 
@@ -13,12 +14,16 @@ export const useLeaveRequests = (userId) =>
 export const useYearOfLeave = (params) => useWholeList('/leave-requests', { params, live });
 
 export const useLeaveRequest = (id) =>
-  useResource(`/leave-requests/${encodeURIComponent(id)}`, { live });
+  useResource(`/leave-requests/${encodeURIComponent(id)}`, { live: liveWithFollowUps });
 
-export const useLeavePreview = (params) => useResource('/leave-preview', { params, live });
+export const useLeavePreview = (params) =>
+  useResource('/leave-preview', { params, live: liveWithFollowUps });
 
 export const useLeaveApprovals = () =>
-  usePagedList('/leave-approvals', { params: { limit: APPROVALS_A_PAGE }, live });
+  usePagedList('/leave-approvals', {
+    params: { limit: APPROVALS_A_PAGE },
+    live: liveWithFollowUps,
+  });
 
 /** The `total` of requests that wait for the signed-in person, and the most urgent in `items`. */
 export const useFirstLeaveApproval = () =>

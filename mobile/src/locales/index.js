@@ -5,12 +5,14 @@ import hi from '@punchline/rules/locales/hi.json';
 import accounts from './accounts/index.js';
 import announcements from './announcements/index.js';
 import attendance from './attendance/index.js';
+import attention from './attention/index.js';
 import audit from './audit/index.js';
 import backups from './backups/index.js';
 import clock from './clock/index.js';
 import common from './common/index.js';
 import corrections from './corrections/index.js';
 import imports from './imports/index.js';
+import leadForms from './leadForms/index.js';
 import leadReports from './leadReports/index.js';
 import leads from './leads/index.js';
 import leave from './leave/index.js';
@@ -29,12 +31,14 @@ const namespaces = {
   accounts,
   announcements,
   attendance,
+  attention,
   audit,
   backups,
   clock,
   common,
   corrections,
   imports,
+  leadForms,
   leadReports,
   leads,
   leave,

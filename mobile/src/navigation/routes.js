@@ -1,9 +1,11 @@
 import { announcementRoutes } from '../screens/announcements/routes.js';
 import { attendanceRoutes } from '../screens/attendance/routes.js';
+import { attentionRoutes } from '../screens/attention/routes.js';
 import { auditRoutes } from '../screens/audit/routes.js';
 import { backupRoutes } from '../screens/backups/routes.js';
 import { clockRoutes } from '../screens/clock/routes.js';
 import { importRoutes } from '../screens/imports/routes.js';
+import { leadFormRoutes } from '../screens/leadForms/routes.js';
 import { leadReportRoutes } from '../screens/leadReports/routes.js';
 import { leadRoutes } from '../screens/leads/routes.js';
 import { leaveRoutes } from '../screens/leave/routes.js';
@@ -26,10 +28,12 @@ export const stackRoutes = [
   ...profileRoutes,
   ...peopleRoutes,
   ...leadRoutes,
+  ...attentionRoutes,
   ...reminderRoutes,
   ...statusRoutes,
   ...leadReportRoutes,
   ...importRoutes,
+  ...leadFormRoutes,
   ...attendanceRoutes,
   ...clockRoutes,
   ...payrollRoutes,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fitsMilli, readMoney } from '../money.js';
+import { attentionFilter } from './attention.js';
 import {
   clientId,
   date,
@@ -16,6 +17,12 @@ import {
 
 export const LEAD_SOURCES = ['referral', 'web', 'call', 'walk_in', 'other'];
 export const CALL_OUTCOMES = ['answered', 'no_answer', 'left_message'];
+
+/** The `ownerId` that means "Assign automatically", within the lead's `teamId`. */
+export const AUTO_OWNER = 'auto';
+
+export const teamsToRouteTo = (user, teams) =>
+  teams.filter(({ supervisorId }) => user.role === 'admin' || supervisorId === user.id);
 
 /** Merging deletes a lead too. */
 export const mayDeleteLead = (user, lead) => user.role === 'admin' || lead.ownerId === user.id;
@@ -55,6 +62,7 @@ export const leadChangesSchema = z.object({
   value: optional(money),
   statusId: id.optional(),
   ownerId: id.optional(),
+  teamId: optional(id),
   notes: notes.optional(),
   lostReason,
   ...repeatable,
@@ -99,6 +107,7 @@ export const leadFiltersSchema = z.object({
   createdTo: optional(date),
   closedFrom: optional(date),
   closedTo: optional(date),
+  attention: optional(attentionFilter),
   lostReason,
 });
 

@@ -15,6 +15,9 @@ import {
 
 export const LEAVE_TYPES = ['annual', 'sick', 'unpaid'];
 const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'];
+/** What can become of the follow-ups due during leave. Only a reviewer hands leads to a colleague. */
+export const OWN_HANDOVERS = ['keep', 'postpone'];
+export const HANDOVERS = [...OWN_HANDOVERS, 'colleague'];
 
 const MOST_DAYS = 366;
 const LONGEST_REASON = 1000;
@@ -49,6 +52,7 @@ const leaveWith = (fields) =>
 export const leaveRequestSchema = leaveWith({
   halfDay: z.boolean().default(false),
   reason: optional(text(LONGEST_REASON)),
+  handover: z.enum(OWN_HANDOVERS).default('keep'),
   clientId: clientId.optional(),
 });
 export const leavePreviewQuery = leaveWith({ halfDay: z.stringbool().default(false) });
@@ -60,7 +64,16 @@ export const leaveListQuery = z.object({
   year: year.optional(),
 });
 
-export const approvalSchema = z.object({ reviewNote: optional(text(LONGEST_REASON)) });
+export const approvalSchema = z
+  .object({
+    reviewNote: optional(text(LONGEST_REASON)),
+    handover: z.enum(HANDOVERS).optional(),
+    ownerId: optional(id),
+  })
+  .refine(
+    ({ handover, ownerId }) => handover !== 'colleague' || ownerId,
+    saying('validation:required', { field: 'ownerId' }),
+  );
 export const rejectionSchema = z.object({ reviewNote: requiredText(LONGEST_REASON) });
 export const revocationSchema = inOrder(
   z.object({

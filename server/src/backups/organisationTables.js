@@ -9,6 +9,7 @@ const OF_ITS_PEOPLE = within('userId', 'users');
 export const ORGANISATION_TABLES = {
   accounts: { rows: `id IN (SELECT authId FROM users WHERE ${OWN})`, secret: ['passwordHash'] },
   announcements: { rows: OWN },
+  attentionSettings: { rows: OWN },
   auditEntries: { rows: OWN, secret: ['reason'] },
   clockCorrections: { rows: OF_ITS_PEOPLE },
   clockEvents: { rows: OF_ITS_PEOPLE },
@@ -18,6 +19,7 @@ export const ORGANISATION_TABLES = {
   inactivePeriods: { rows: OF_ITS_PEOPLE },
   invites: { rows: OWN, secret: ['code'] },
   leadActivities: { rows: within('leadId', 'leads') },
+  leadForms: { rows: OWN },
   leadImports: { rows: OWN },
   leads: { rows: OWN, secret: ['searchText', 'nameKey', 'phoneKey', 'emailKey'] },
   leaveAdjustments: { rows: OF_ITS_PEOPLE },

@@ -1,17 +1,10 @@
-import { randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import Mustache from 'mustache';
+import { definePage } from '../pages/page.js';
 
-const TEMPLATE = readFileSync(new URL('joinPage.mustache', import.meta.url), 'utf8');
+const show = definePage(import.meta.url, {
+  template: 'joinPage.mustache',
+  stylesheet: 'joinPage.css',
+});
 
 /** Where an invite link lands. It is the same for everyone: the browser alone reads the code. */
-export const showJoinPage = (language, t) => (response) => {
-  const nonce = randomBytes(16).toString('hex');
-  const words = t('people:joinPage', { returnObjects: true });
-  response
-    .set(
-      'Content-Security-Policy',
-      `default-src 'none'; script-src 'nonce-${nonce}'; style-src 'nonce-${nonce}'; frame-ancestors 'none'`,
-    )
-    .send(Mustache.render(TEMPLATE, { ...words, language, nonce }));
-};
+export const showJoinPage = (language, t) =>
+  show({ ...t('people:joinPage', { returnObjects: true }), language });

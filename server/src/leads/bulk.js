@@ -9,10 +9,10 @@ import { findLeads } from './queries.js';
 const matching = (db, actor, filters) =>
   filteredLeads(db, actor, filters, 'id, name, ownerId, statusId');
 
-function chosenLeads(db, actor, { ids, filters, exceptIds }) {
+function chosenLeads({ db, clock }, actor, { ids, filters, exceptIds }) {
   if (filters) {
     const spared = new Set(exceptIds);
-    return matching(db, actor, filters).filter(({ id }) => !spared.has(id));
+    return matching(db, actor, { ...filters, now: clock() }).filter(({ id }) => !spared.has(id));
   }
   const owners = new Set(peopleInScope(db, actor));
   const leads = findLeads(db, ids).filter((lead) => owners.has(lead.ownerId));
@@ -44,7 +44,7 @@ function move(context, actor, chosen, { statusId, lostReason }) {
 export const changeLeads = (context, actor, change) =>
   context.transaction(() => {
     const apply = change.ownerId ? reassign : move;
-    return { count: apply(context, actor, chosenLeads(context.db, actor, change), change).length };
+    return { count: apply(context, actor, chosenLeads(context, actor, change), change).length };
   });
 
 /** Empties a status, and gives the number of leads moved. Tidying up is not contact. */

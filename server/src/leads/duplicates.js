@@ -37,23 +37,30 @@ const withContact = (condition) => `
 const IN_REACH = `deleted = 0 AND orgId = @orgId
   AND (@ownerIds IS NULL OR ownerId IN (SELECT value FROM json_each(@ownerIds)))`;
 
+const valuesFor = (orgId, lead, { ownerIds } = {}) => ({
+  ...keysOf(lead),
+  orgId,
+  ownerIds: ownerIds && JSON.stringify(ownerIds),
+});
+
+/** The stored rows with this lead's name and its email or phone, newest first. */
+export const sameLeads = (db, orgId, lead, reach) =>
+  sql(db, withContact(`nameKey = @nameKey AND ${IN_REACH}`))
+    .all(valuesFor(orgId, lead, reach))
+    .filter((row) => sharesContact(db, row, lead));
+
 /**
- * The newest stored row with this lead's name and its email or phone. A lead with neither is the
- * same as another with neither, when their names and companies match. `ownerIds` limits the search.
+ * The newest of `sameLeads`. A lead with no email or phone is the same as another with neither,
+ * when their names and companies match. `reach.ownerIds` limits the search.
  */
-export function findSameLead(db, orgId, lead, { ownerIds } = {}) {
-  const values = { ...keysOf(lead), orgId, ownerIds: ownerIds && JSON.stringify(ownerIds) };
-  if (!lead.phone && !lead.email) {
-    return sql(
-      db,
-      `SELECT * FROM leads INDEXED BY leadsWithoutContact
-       WHERE searchText = @searchText AND phoneKey IS NULL AND emailKey IS NULL AND ${IN_REACH}
-       ORDER BY seq DESC`,
-    ).get(values);
-  }
-  return sql(db, withContact(`nameKey = @nameKey AND ${IN_REACH}`))
-    .all(values)
-    .find((row) => sharesContact(db, row, lead));
+export function findSameLead(db, orgId, lead, reach) {
+  if (lead.phone || lead.email) return sameLeads(db, orgId, lead, reach)[0];
+  return sql(
+    db,
+    `SELECT * FROM leads INDEXED BY leadsWithoutContact
+     WHERE searchText = @searchText AND phoneKey IS NULL AND emailKey IS NULL AND ${IN_REACH}
+     ORDER BY seq DESC`,
+  ).get(valuesFor(orgId, lead, reach));
 }
 
 /** The leads in the actor's scope that have this email or this phone, whatever their names. */

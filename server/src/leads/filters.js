@@ -1,4 +1,5 @@
 import { addDays } from '@punchline/rules/time';
+import { CONDITIONS as ATTENTION, attentionValues } from '../attention/conditions.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { peopleInScope, isInScope, seesEveryone } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
@@ -31,16 +32,17 @@ const SEARCH_FIRST = {
 const oneOrMany = (name, ids) =>
   ids.length === 1 ? { [name]: ids[0] } : { [`${name}s`]: JSON.stringify(ids) };
 
-function ownersFor(db, actor, { ownerId }) {
+function ownersFor(db, actor, { ownerId, attention }) {
   if (ownerId) return oneOrMany('ownerId', isInScope(db, actor, ownerId) ? [ownerId] : []);
-  if (seesEveryone(actor)) return { orgId: actor.orgId };
+  if (seesEveryone(actor) && !attention) return { orgId: actor.orgId };
   return oneOrMany('ownerId', peopleInScope(db, actor));
 }
 
-function statusesFor(db, actor, { statusId, kind }) {
-  if (!statusId && !kind) return {};
+function statusesFor(db, actor, { statusId, kind, attention }) {
+  if (!statusId && !kind && !attention) return {};
   const wanted = statusesOf(db, actor.orgId)
     .filter((status) => (!statusId || status.id === statusId) && (!kind || status.kind === kind))
+    .filter((status) => !attention || status.kind === 'open')
     .map((status) => status.id);
   return oneOrMany('statusId', wanted);
 }
@@ -56,6 +58,7 @@ function instantsFor(db, actor, name, from, to) {
 // SQLite cannot know which filter leaves the fewest rows, so the order of preference is given here.
 function narrowestIndex(values) {
   const has = (...names) => names.some((name) => values[name] != null);
+  if (has('attention')) return using('leadsByAttention');
   if (!has('orgId')) return using('leadsByOwner');
   if (has('lostReason')) return using('leadsByLostReason');
   if (has('closedFrom', 'closedBefore'))
@@ -90,6 +93,7 @@ function searchCondition({ readings, match }) {
 /**
  * The parts of a query for the leads that a person may see and that match the filters: `from`,
  * `where`, the columns to `order` by, any `start` for the first of those, and the `values` to bind.
+ * The `attention` filter also needs `now` among the filters.
  */
 export function leadQuery(db, actor, filters) {
   const values = {
@@ -97,6 +101,8 @@ export function leadQuery(db, actor, filters) {
     ...statusesFor(db, actor, filters),
     ...instantsFor(db, actor, 'created', filters.createdFrom, filters.createdTo),
     ...instantsFor(db, actor, 'closed', filters.closedFrom, filters.closedTo),
+    ...(filters.attention && attentionValues(db, actor, filters.now)),
+    attention: filters.attention,
     source: filters.source,
     lostReason: filters.lostReason,
   };
@@ -105,6 +111,7 @@ export function leadQuery(db, actor, filters) {
   const conditions = Object.keys(CONDITIONS)
     .filter((name) => values[name] != null)
     .map((name) => CONDITIONS[name]);
+  if (filters.attention) conditions.push(`(${ATTENTION[filters.attention]})`);
   return {
     ...startingPoint(db, values, search),
     where: ['leads.deleted = 0', ...conditions, ...(text ? [text.condition] : [])].join(' AND '),

@@ -53,8 +53,7 @@ export const presentLeads = (db, seqs) =>
     db,
     `SELECT leads.id, leads.orgId, leads.name, company, leads.phone, leads.email, source, valueMilli,
        statusId, ownerId, owner.name, notes, lostReason, leads.clientId, leads.createdAt,
-       leads.updatedAt, closedAt, firstContactAt,
-       (SELECT min(dueAt) FROM reminders WHERE leadId = leads.id AND done = 0), leads.deleted
+       leads.updatedAt, closedAt, firstContactAt, nextReminderAt, leads.deleted
      FROM json_each(?) wanted
      CROSS JOIN leads ON leads.seq = wanted.value
      CROSS JOIN users owner ON owner.id = ownerId`,

@@ -11,6 +11,7 @@ import {
   noteSchema,
   ownLeadsQuery,
 } from '@punchline/rules/schemas/leads';
+import attentionList from '../attention/listReport.js';
 import { createdOnce } from '../http/replies.js';
 import { requireLead } from './access.js';
 import { changeLeads } from './bulk.js';
@@ -40,7 +41,10 @@ export const leadRoutes = [
     method: 'GET',
     path: '/leads',
     query: leadListQuery,
-    handle: ({ context, actor, query }) => listLeads(context, actor, query),
+    handle: ({ context, actor, query }) =>
+      query.attention
+        ? context.runReport(attentionList, { actor, query })
+        : listLeads(context, actor, query),
   },
   {
     method: 'GET',

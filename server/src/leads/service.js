@@ -1,3 +1,5 @@
+import { AUTO_OWNER } from '@punchline/rules/schemas/leads';
+import { chooseOwnerFor, recordRouting } from '../routing/service.js';
 import { statusesOf } from '../statuses/queries.js';
 import {
   requireLead,
@@ -12,12 +14,20 @@ import { announce, noticeTo } from './notices.js';
 import { presentLead } from './present.js';
 import { differences, removeLeads, storeEdits, storeLeads } from './store.js';
 
-export const createLead = (context, actor, { ownerId = actor.id, ...fields }) =>
+/** The `ownerId` that was asked for, with the `routing` that chose it if that was left to us. */
+function resolveOwner(context, actor, { ownerId, teamId }) {
+  if (ownerId !== AUTO_OWNER) return { ownerId };
+  const routing = chooseOwnerFor(context, actor, teamId);
+  return { ownerId: routing.owner.id, routing };
+}
+
+export const createLead = (context, actor, fields) =>
   context.transaction(() => {
     const { db, clock } = context;
     const firstOpen = statusesOf(db, actor.orgId).find(({ kind }) => kind === 'open');
     const status = fields.statusId ? requireStatus(db, actor, fields.statusId) : firstOpen;
     requireReasonToFit(status, fields.lostReason);
+    const { ownerId = actor.id, routing } = resolveOwner(context, actor, fields);
     if (ownerId !== actor.id) requireOwner(db, actor, ownerId);
 
     const leads = storeLeads(context, [
@@ -30,6 +40,7 @@ export const createLead = (context, actor, { ownerId = actor.id, ...fields }) =>
         firstContactAt: status.id === firstOpen.id ? null : clock(),
       },
     ]);
+    if (routing) recordRouting(context, leads[0].id, routing);
     announce(context, actor, leads, [noticeTo(ownerId, 'assigned', leads)]);
     return presentLead(db, leads[0]);
   });
@@ -48,13 +59,15 @@ function edit(context, actor, lead, details) {
   return [noticeTo(lead.ownerId, 'edited', [{ ...lead, ...details }])];
 }
 
-export const updateLead = (context, actor, id, { statusId, ownerId, lostReason, ...details }) =>
+export const updateLead = (context, actor, id, changes) =>
   context.transaction(() => {
     const { db } = context;
+    const { statusId, ownerId: wantedOwnerId, teamId, lostReason, ...details } = changes;
     const lead = requireLead(db, actor, id);
     const status = requireStatus(db, actor, statusId ?? lead.statusId);
     requireReasonToFit(status, lostReason);
     const isMoved = status.id !== lead.statusId;
+    const { ownerId, routing } = resolveOwner(context, actor, { ownerId: wantedOwnerId, teamId });
     const newOwner = ownerId && ownerId !== lead.ownerId && requireOwner(db, actor, ownerId);
     const leads = [{ ...lead, ...details }];
 
@@ -63,7 +76,8 @@ export const updateLead = (context, actor, id, { statusId, ownerId, lostReason, 
     if (isMoved)
       notices = changeStatus(context, actor, leads, status, { lostReason, isContact: true });
     if (newOwner) notices = changeOwner(context, actor, leads, newOwner);
-    if (notices.length > 0)
+    if (routing) recordRouting(context, lead.id, routing);
+    if (routing || notices.length > 0)
       announce(context, actor, [lead, { ...lead, ownerId: ownerId ?? lead.ownerId }], notices);
     return presentLead(db, lead);
   });

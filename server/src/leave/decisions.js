@@ -4,6 +4,7 @@ import { recordAudit } from '../audit/record.js';
 import { ApiError, conflict, forbidden, ruleBroken } from '../http/errors.js';
 import { keepingLockedMonths } from '../monthLocks/guard.js';
 import { announce, wordsFor } from './announce.js';
+import { handOver } from './handover.js';
 import { ledgerFor } from './ledger.js';
 import { readRequest } from './lists.js';
 import {
@@ -54,7 +55,7 @@ function changeCalendar(context, actor, request, { key, charges, reason }, chang
   recordAudit(context, actor, { area: 'balance', key, params, userId, reason });
 }
 
-export const approveRequest = changingRequest((context, actor, request, { reviewNote }) => {
+export const approveRequest = changingRequest((context, actor, request, body) => {
   requireReviewable(context.db, actor, request);
   const ledger = ledgerFor(context, actor);
   const charges = ledger.chargesOf(request, unrevokedDates(context.db, request));
@@ -65,8 +66,9 @@ export const approveRequest = changingRequest((context, actor, request, { review
     });
   }
   changeCalendar(context, actor, request, { key: 'leave:audit.approved', charges }, () =>
-    decide(context, actor, request, 'approved', reviewNote),
+    decide(context, actor, request, 'approved', body.reviewNote),
   );
+  handOver(context, actor, request, body);
 });
 
 export const rejectRequest = changingRequest((context, actor, request, { reviewNote }) => {

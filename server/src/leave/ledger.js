@@ -59,6 +59,7 @@ export function openLedger(db, orgId, now) {
   });
 
   return {
+    calendar,
     thisYear: yearOf(calendar.today()),
     /** The pending and approved leave that falls on these people's working days. */
     bookedWorkdays: (userIds, from, to) => onWorkdays(bookedBetween(db, userIds, from, to)),

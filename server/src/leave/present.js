@@ -1,6 +1,7 @@
 import { countDays } from '@punchline/rules/leave/balance';
 import { toIso } from '@punchline/rules/time';
 import { peopleInScope } from '../scope.js';
+import { describeFollowUps } from './followUps.js';
 import { balancesCharged, ledgerFor } from './ledger.js';
 import { revocationsOf, unrevokedDates } from './queries.js';
 import { audienceOf } from './reviewers.js';
@@ -45,6 +46,7 @@ export function presenterFor(context, actor, { brief } = {}) {
   const factsForReview = (request, charges, { inScope }) => ({
     balances: inScope.includes(actor.id) ? balancesCharged(ledger, request, charges) : [],
     othersOff: othersOff(ledger, (scope ??= peopleInScope(db, actor)), request, charges),
+    followUps: describeFollowUps(context, ledger.calendar, actor, request),
   });
 
   return (request) => {
@@ -64,6 +66,7 @@ export function presenterFor(context, actor, { brief } = {}) {
       halfDay: Boolean(request.halfDay),
       days: countDays(charges),
       reason: confided(request.reason),
+      handover: request.handover,
       status,
       reviewerId,
       reviewerName,

@@ -49,8 +49,10 @@ export const closedGuestRequestIds = (db, { id, orgId }) =>
 export function insertRequest(db, request, dates) {
   const { lastInsertRowid } = sql(
     db,
-    `INSERT INTO leaveRequests (id, orgId, userId, clientId, type, start, end, halfDay, reason, createdAt)
-     VALUES (@id, @orgId, @userId, @clientId, @type, @start, @end, @halfDay, @reason, @createdAt)`,
+    `INSERT INTO leaveRequests (id, orgId, userId, clientId, type, start, end, halfDay, reason,
+       handover, createdAt)
+     VALUES (@id, @orgId, @userId, @clientId, @type, @start, @end, @halfDay, @reason,
+       @handover, @createdAt)`,
   ).run({
     clientId: null,
     ...request,
@@ -75,6 +77,9 @@ export const closeRequest = (db, { guestReviewerIds, ...outcome }) =>
     ...outcome,
     guests: guestReviewerIds.length ? JSON.stringify(guestReviewerIds) : null,
   });
+
+export const storeHandover = (db, id, handover) =>
+  sql(db, 'UPDATE leaveRequests SET handover = ? WHERE id = ?').run(handover, id);
 
 /** Pending and approved dates, days off included. */
 export const bookedBetween = (db, userIds, from, to) =>

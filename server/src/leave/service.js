@@ -3,6 +3,7 @@ import { countDays } from '@punchline/rules/leave/balance';
 import { datesIn } from '@punchline/rules/time';
 import { ruleBroken } from '../http/errors.js';
 import { announce } from './announce.js';
+import { describeFollowUps } from './followUps.js';
 import { balancesCharged, ledgerFor } from './ledger.js';
 import { readRequest } from './lists.js';
 import { bookedBetween, findRequest, findRequestByClientId, insertRequest } from './queries.js';
@@ -45,6 +46,7 @@ export function previewRequest(context, actor, fields, t) {
   return {
     days: countDays(charges),
     balances: balancesCharged(ledger, request, charges),
+    followUps: describeFollowUps(context, ledger.calendar, actor, request),
     refusal: refusal && refusal.toBody(t).error,
   };
 }

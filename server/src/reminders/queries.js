@@ -34,6 +34,15 @@ export const openRemindersOn = (db, leadId, position, count) =>
     count,
   );
 
+/** A person's open reminders due from `from` until `until`, with the `ownerId` of each lead. */
+export const openRemindersDue = (db, userId, from, until) =>
+  sql(
+    db,
+    `SELECT reminders.*, leads.name AS leadName, ownerId
+     FROM reminders CROSS JOIN leads ON leads.id = leadId
+     WHERE userId = ? AND done = 0 AND dueAt >= ? AND dueAt < ? ORDER BY dueAt, reminders.seq`,
+  ).all(userId, from, until);
+
 export const insertReminder = (db, reminder) =>
   sql(
     db,

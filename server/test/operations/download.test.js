@@ -15,6 +15,7 @@ const LEFT_OUT = [
   'leadImportParts',
   'leadImportRefusals',
   'leadTotals',
+  'leadTurns',
   'leadWrites',
   'leaveDates',
   'lockedExpectations',

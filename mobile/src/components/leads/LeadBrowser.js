@@ -16,8 +16,11 @@ import SelectionBar from './SelectionBar.js';
 import { useFiltering } from './useFiltering.js';
 import { useSelection } from './useSelection.js';
 
-/** A whole screen of the leads that match `preset`, to search, filter, export and select from. */
-export default function LeadBrowser({ title, preset, selectAll, action, empty }) {
+/**
+ * A whole screen of the leads that match `preset`, to search, filter, export and select from. Any
+ * `tabs` take the place of the status tabs.
+ */
+export default function LeadBrowser({ title, preset, selectAll, tabs, action, empty }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const { isManager } = useSession();
@@ -72,7 +75,7 @@ export default function LeadBrowser({ title, preset, selectAll, action, empty })
       title={selection.isActive ? t('select.count', { count: selection.count }) : title}
       scroll={false}
       actions={actions}
-      toolbar={!hasNoLeads && <LeadToolbar filtering={filtering} />}
+      toolbar={(tabs || !hasNoLeads) && <LeadToolbar filtering={filtering} tabs={tabs} />}
       footer={selection.isActive && <SelectionBar selection={selection} />}
     >
       <PagedList

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../store/SessionContext.js';
 import ChoiceChips from '../ui/ChoiceChips.js';
 import Field from '../ui/Field.js';
-import SelectField from '../ui/SelectField.js';
+import OwnerFields from './OwnerFields.js';
 import StatusFields from './StatusFields.js';
-import { useAssigneeOptions, useSourceOptions } from './useLeadOptions.js';
+import { useSourceOptions } from './useLeadOptions.js';
 
 export default function LeadFields({ ownerName, contactWarning }) {
   const { t } = useTranslation('leads');
   const { isManager, organisation } = useSession();
   const sources = useSourceOptions();
-  const owners = useAssigneeOptions();
   return (
     <>
       <Field name="name" label={t('fields.name')} kind="name" />
@@ -26,15 +25,7 @@ export default function LeadFields({ ownerName, contactWarning }) {
         placeholder={organisation.currency}
       />
       <StatusFields />
-      {isManager && (
-        <Field
-          name="ownerId"
-          as={SelectField}
-          label={t('fields.ownerId')}
-          options={owners}
-          fallback={ownerName}
-        />
-      )}
+      {isManager && <OwnerFields ownerName={ownerName} />}
       <Field name="notes" label={t('fields.notes')} multiline />
     </>
   );

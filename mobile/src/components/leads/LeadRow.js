@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSession } from '../../store/SessionContext.js';
+import ReasonChips from '../attention/ReasonChips.js';
 import Avatar from '../ui/Avatar.js';
 import Card from '../ui/Card.js';
 import Chip from '../ui/Chip.js';
@@ -55,6 +56,7 @@ export default function LeadRow({ lead, now, checked, ...press }) {
           )}
           <Row wrap gap="xs" style={styles.chips}>
             <LeadStatusChip statusId={lead.statusId} />
+            {lead.attention && <ReasonChips reasons={lead.attention} />}
             {lead.nextReminderAt && (
               <Chip
                 icon="alarm-outline"

@@ -9,7 +9,7 @@ import Stack from '../ui/Stack.js';
 import FilterSheet from './FilterSheet.js';
 import StatusTabs from './StatusTabs.js';
 
-export default function LeadToolbar({ filtering }) {
+export default function LeadToolbar({ filtering, tabs }) {
   const { t } = useTranslation('leads');
   const [isOpen, setOpen] = useState(false);
   const { preset, chosen, choose, search, setSearch } = filtering;
@@ -39,7 +39,8 @@ export default function LeadToolbar({ filtering }) {
           onPress={openFilters}
         />
       </Row>
-      {!preset.statusId && (
+      {tabs}
+      {!tabs && !preset.statusId && (
         <StatusTabs
           kind={preset.kind}
           value={chosen.statusId}

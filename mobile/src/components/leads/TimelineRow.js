@@ -8,6 +8,7 @@ const LOOKS = {
   created: { icon: 'sparkles-outline', tone: 'primary' },
   status_change: { icon: 'flag-outline', tone: 'violet' },
   reassigned: { icon: 'swap-horizontal', tone: 'warning' },
+  routed: { icon: 'shuffle', tone: 'warning' },
   note: { icon: 'chatbox-outline', tone: 'info' },
   call: { icon: 'call-outline', tone: 'info' },
   reminder_done: { icon: 'checkmark-done', tone: 'success' },

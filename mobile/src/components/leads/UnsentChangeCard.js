@@ -1,3 +1,4 @@
+import { AUTO_OWNER } from '@punchline/rules/schemas/leads';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -17,13 +18,13 @@ export default function UnsentChangeCard({ entry, showsLead }) {
   const format = useFormat();
   const wordings = {
     statusId: labelIn(useStatusOptions()),
-    ownerId: labelIn(useOwnerOptions()),
+    ownerId: labelIn([{ value: AUTO_OWNER, label: t('auto.label') }, ...useOwnerOptions()]),
     source: (source) => t(`sources.${source}`),
     outcome: (outcome) => t(`call.outcomes.${outcome}`),
     value: format.money,
     dueAt: format.dateTime,
   };
-  const { clientId, leadId, ...fields } = entry.body;
+  const { clientId, leadId, teamId, ...fields } = entry.body;
   const lines = Object.entries(fields)
     .map(([name, value]) => [name, value !== null && (wordings[name] ?? String)(value)])
     .filter(([, shown]) => shown);

@@ -11,6 +11,7 @@ export const toFormValues = (lead) => ({
   statusId: lead.statusId,
   lostReason: lead.lostReason ?? '',
   ownerId: lead.ownerId,
+  teamId: lead.teamId ?? null,
   notes: lead.notes ?? '',
 });
 

@@ -13,6 +13,10 @@ export default function RequestCard({ request }) {
   const styles = useStyles();
   const { t } = useTranslation('leave');
   const lineOf = useLeaveLine();
+  const showsHandover =
+    request.handover !== 'keep' &&
+    !request.canReview &&
+    ['pending', 'approved'].includes(request.status);
   return (
     <Card role="group" aria-label={request.userName}>
       <Row gap="md">
@@ -30,6 +34,11 @@ export default function RequestCard({ request }) {
         {Boolean(request.reason) && (
           <Text selectable color="muted">
             {request.reason}
+          </Text>
+        )}
+        {showsHandover && (
+          <Text variant="caption" color="muted">
+            {t(`handover.${request.status}.${request.handover}`)}
           </Text>
         )}
       </Stack>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import AnnouncementsCard from '../../components/announcements/AnnouncementsCard.js';
+import AttentionCard from '../../components/attention/AttentionCard.js';
 import CorrectionsCard from '../../components/corrections/CorrectionsCard.js';
 import UnsentBanner from '../../components/leads/UnsentBanner.js';
 import LeaveApprovalsCard from '../../components/leave/LeaveApprovalsCard.js';
@@ -24,6 +25,7 @@ export default function HomeScreen() {
       {isAdmin && <ChecklistCard />}
       {isManager && <LeaveApprovalsCard />}
       {isManager && <CorrectionsCard />}
+      <AttentionCard />
       {isManager && <TeamTodayCard />}
       <RemindersCard />
       <AnnouncementsCard />

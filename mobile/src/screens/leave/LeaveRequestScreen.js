@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useRequestLeave } from '../../api/leave.js';
 import DateSpanFields from '../../components/leave/DateSpanFields.js';
+import OwnFollowUpsCard from '../../components/leave/OwnFollowUpsCard.js';
 import RequestCostCard from '../../components/leave/RequestCostCard.js';
 import { TYPE_ICONS } from '../../components/leave/looks.js';
 import ChoiceChips from '../../components/ui/ChoiceChips.js';
@@ -22,6 +23,7 @@ export default function LeaveRequestScreen({ navigation }) {
     end: today,
     halfDay: false,
     reason: '',
+    handover: 'keep',
     clientId: uuid(),
   });
   const send = useRequestLeave({ form });
@@ -45,7 +47,12 @@ export default function LeaveRequestScreen({ navigation }) {
         onChange={(span) => span.start !== span.end && form.setValue('halfDay', false)}
       />
       {start === end && <Field name="halfDay" as={SwitchField} label={t('fields.halfDay')} />}
-      {leaveRequestSchema.safeParse(request).success && <RequestCostCard request={request} />}
+      {leaveRequestSchema.safeParse(request).success && (
+        <>
+          <RequestCostCard request={request} />
+          <OwnFollowUpsCard request={request} />
+        </>
+      )}
       <Field name="reason" label={t('fields.reason')} hint={t('request.reasonHint')} multiline />
     </FormScreen>
   );

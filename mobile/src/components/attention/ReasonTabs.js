@@ -1,0 +1,29 @@
+import { ATTENTION_REASONS } from '@punchline/rules/schemas/attention';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat.js';
+import ChipStrip from '../leads/ChipStrip.js';
+import Text from '../ui/Text.js';
+
+/** Each reason that some lead has, with its count, and what the chosen one means. */
+export default function ReasonTabs({ summary, value, onChange }) {
+  const { t } = useTranslation('attention');
+  const format = useFormat();
+  if (!summary) return null;
+  const counts = { any: summary.total, ...summary.reasons };
+  const reasons = ATTENTION_REASONS.filter((reason) => counts[reason] > 0 || reason === value);
+  if (reasons.length === 0) return null;
+  const options = ['any', ...reasons].map((reason) => ({
+    value: reason,
+    label: `${t(`reasons.${reason}`)} · ${format.number(counts[reason])}`,
+  }));
+  return (
+    <>
+      <ChipStrip label={t('byReason')} options={options} value={value} onChange={onChange} />
+      {value !== 'any' && (
+        <Text variant="caption" color="muted">
+          {t(`meanings.${value}`, { count: summary.quietDays })}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { ADMINS } from '@punchline/rules/schemas/people';
+import WebFormScreen from './WebFormScreen.js';
+import WebFormsScreen from './WebFormsScreen.js';
+
+export const leadFormRoutes = [
+  {
+    name: 'WebForms',
+    path: 'web-forms',
+    component: WebFormsScreen,
+    roles: ADMINS,
+    menu: { section: 'leads', icon: 'globe-outline', label: 'leadForms:title' },
+  },
+  { name: 'WebForm', path: 'web-forms/:id', component: WebFormScreen, roles: ADMINS },
+];
