@@ -4,6 +4,7 @@ import { existsSync, mkdirSync } from 'node:fs';
 import net from 'node:net';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { StartupError, readSettings } from '@punchline/server/settings';
 import { startServer } from '@punchline/server/startServer';
 import { projectPath, startExpo } from './expo.js';
@@ -44,12 +45,15 @@ async function createSampleDatabase() {
   await server.stop();
 }
 
+const untilServing = (url) =>
+  fetch(url).catch(() => sleep(250, null, { ref: false }).then(() => untilServing(url)));
+
 function printGuide(serverUrl, appUrl) {
   const logins = Object.entries(SAMPLE_LOGINS).map(
     ([role, email]) => `  ${role.padEnd(11)}${email}`,
   );
   console.log(`
-Punchline is running. Ctrl-C stops it.
+Punchline is running. The app's first load can take a minute. Ctrl-C stops it all.
 
   App        ${appUrl}${forPhone ? ' (enter this in the development build)' : ''}
   Server     ${serverUrl}
@@ -93,7 +97,7 @@ async function run() {
     EXPO_PUBLIC_SERVER_URL: serverUrl,
     EXPO_UNSTABLE_HEADLESS: '1',
   });
-  printGuide(serverUrl, appUrl);
+  untilServing(`http://localhost:${APP_PORT}/status`).then(() => printGuide(serverUrl, appUrl));
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());
   const [code] = await once(expo, 'exit');

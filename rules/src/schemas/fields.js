@@ -12,7 +12,8 @@ const blankToNull = (value) => (typeof value === 'string' && value.trim() === ''
 export const optional = (schema) => z.preprocess(blankToNull, schema.nullable()).optional();
 
 export const text = (max) => z.string().trim().max(max);
-export const requiredText = (max) => text(max).min(1);
+export const requiredText = (max) =>
+  text(max).refine((value) => /[^\s\p{Cc}\p{Cf}]/u.test(value), saying('validation:required'));
 
 export const id = z.string().min(1).max(64);
 export const clientId = z.string().min(1).max(64);

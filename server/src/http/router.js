@@ -6,8 +6,13 @@ import { actorFor } from '../accounts/sessions.js';
 import { languageOf, translatorFor } from '../i18n.js';
 import { forbidden, ruleBroken, signedOut, tooOften } from './errors.js';
 
-// Skipping a body for its label would answer a change with 200 and save nothing.
-const readJson = express.json({ limit: '1mb', type: () => true });
+const readJson = express.json({
+  limit: '1mb',
+  // Skipping a body for its label would answer a change with 200 and save nothing.
+  type: () => true,
+  // Half an emoji would not come back from SQLite as it went in.
+  reviver: (key, value) => (typeof value === 'string' ? value.toWellFormed() : value),
+});
 
 function parse(schema, input, t) {
   if (!schema) return undefined;

@@ -42,3 +42,23 @@ test('a list pages to its end without skipping or repeating', async (t) => {
   );
   assert.equal(second.nextCursor, null);
 });
+
+test('text that cannot be seen is not a name, and half an emoji does not spoil a repeat', async (t) => {
+  const { admin } = await companyFor(t);
+  assert.deepEqual((await admin.send('POST', '/teams', { name: '\u200b' })).body.error.fields, {
+    name: 'Fill this in.',
+  });
+  const workplace = { name: 'Shop', lat: 1, lng: 1, radius: 100, clientId: '\ud800' };
+  assert.equal((await admin.send('POST', '/workplaces', workplace)).status, 201);
+  assert.equal((await admin.send('POST', '/workplaces', workplace)).status, 200);
+});
+
+test('a change is saved whatever its content type says', async (t) => {
+  const { admin, team } = await companyFor(t);
+  const saved = await admin.patch(
+    `/teams/${team.id}`,
+    { name: 'Field' },
+    { 'Content-Type': 'text/plain' },
+  );
+  assert.equal(saved.name, 'Field');
+});
