@@ -28,7 +28,7 @@ test('check 1: a fresh install signs up, becomes Admin and has no leads yet', as
   const answer = page.waitForResponse(
     (response) => response.url().endsWith('/auth/signup') && response.status() === 201,
   );
-  await tap(page, 'Create organisation');
+  await tap(page, 'Create business');
   expect((await (await answer).json()).organisation).toMatchObject({
     timeZone: 'Europe/London',
     country: 'GB',

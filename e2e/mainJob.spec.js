@@ -35,7 +35,7 @@ test('the main job: sign up, invite, add a lead, clock in, and the Supervisor se
     Password: TEST_PASSWORD,
     'Business name': 'Harbour Blinds',
   });
-  await tap(office, 'Create organisation');
+  await tap(office, 'Create business');
 
   await openFromMore(office, 'Teams');
   await tap(office, 'Add a team');

@@ -1,5 +1,5 @@
 import { TEST_PASSWORD } from '@punchline/dev/testing/company.js';
-import { button, fillIn, openFromMore, tap, text } from './support/actions.js';
+import { button, field, fillIn, openFromMore, tap, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const NEW_PASSWORD = 'a new password';
@@ -22,7 +22,8 @@ test('A3: a forgotten password is reset by mailed code, which signs the old phon
   await fillIn(page, { 'Code from the email': mail.inbox[0].text.match(/\d{6}/)[0] });
   await tap(page, 'Save and sign in');
   await expect(text(page, 'Hello, Eve')).toBeVisible();
-  await expect(button(oldPhone, 'Sign in')).toBeVisible();
+  await expect(text(oldPhone, /^You were signed out/)).toBeVisible();
+  await expect(field(oldPhone, 'Email')).toHaveValue(company.employee.email);
 });
 
 test('a person changes their name and password, then deletes their account', async ({
@@ -30,7 +31,7 @@ test('a person changes their name and password, then deletes their account', asy
   company,
 }) => {
   const page = await openApp(company.employee);
-  await openFromMore(page, 'My account');
+  await openFromMore(page, /^Eve Evans/);
   await tap(page, /^Your name/);
   await fillIn(page, { 'Your name': 'Eve Ito' });
   await tap(page, 'Save');

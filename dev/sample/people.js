@@ -19,7 +19,6 @@ export async function addPeople(server) {
     owner: 'Maya Brooks',
     organisation: { timeZone },
   });
-  await admin.patch('/checklist', { checkedHours: true });
   const everyone = [admin];
   const teams = {};
   for (const [name, [supervisor, ...employees]] of Object.entries(TEAMS)) {

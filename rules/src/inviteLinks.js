@@ -1,7 +1,8 @@
 // Plain ASCII with no user name, so that an address cannot pass itself off as another.
 const ADDRESS =
   /^(https?:\/\/)?((?:[a-z0-9.-]+|\[[0-9a-f:]+\])(?::\d{1,5})?)((?:\/[\w.~-]+)*)\/*$/i;
-const INVITE_LINK = /(\S+)\/join#([\w-]+)/;
+// A one-line field may drop a message's line breaks, which leaves words touching both ends.
+const INVITE_LINK = /(https?:\/\/\S+)\/join#(\w{4}-?\w{4})/;
 
 export const groupedCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
 

@@ -30,3 +30,10 @@ test('a typed address is made whole, and a misleading one is refused', () => {
   ];
   for (const address of refused) assert.equal(readServerUrl(address), null, address);
 });
+
+test('A2: a whole message pasted as the code is read, even with its line breaks dropped', () => {
+  const pasted =
+    'Open this on your phone:https://hr.example.com/join#RK3T-CTGAInvite code: RK3T-CTGA';
+  assert.equal(readInviteLink(pasted).server, 'https://hr.example.com');
+  assert.equal(joinSchema.shape.code.parse(pasted), 'RK3TCTGA');
+});

@@ -8,19 +8,19 @@ import { refreshQueries } from './queryClient.js';
 import { useResource } from './reads.js';
 import { useWrite } from './useWrite.js';
 
-function useEntry(path, form) {
+function useEntry(path, form, remember) {
   const { signIn } = useSession();
   const [clientId] = useState(() => uuid());
   return useWrite({
     request: (api, input) => api.post(path, { ...input, clientId }),
     form,
-    onSuccess: signIn,
+    onSuccess: (session, input) => signIn({ ...session, ...remember?.(input) }),
   });
 }
 
 export const useSignIn = (form) => useEntry('/auth/login', form);
 export const useSignUp = (form) => useEntry('/auth/signup', form);
-export const useJoin = (form) => useEntry('/auth/join', form);
+export const useJoin = (form) => useEntry('/auth/join', form, ({ code }) => ({ joinedWith: code }));
 export const useResetPassword = (form) => useEntry('/auth/reset', form);
 
 export const useRequestReset = (options) =>

@@ -24,24 +24,25 @@ export function SessionProvider({ builtInServerUrl, children }) {
   }, [services, builtInServerUrl]);
 
   useEffect(() => {
-    if (session) saveSession(services, session);
+    if (session) saveSession(services, { ...session, carriedOver: undefined });
   }, [services, session]);
 
   const actions = useMemo(() => {
     // A late answer to an earlier session's call must not touch the current one.
     const changeThisSession = (change) =>
       setSession((current) => (current.token === token ? change(current) : current));
-    const forget = () => changeThisSession(() => ({ serverUrl }));
-    const api = createClient({ serverUrl, token, language: i18n.language, onSignedOut: forget });
+    const onSignedOut = () =>
+      changeThisSession(({ user }) => ({ serverUrl, carriedOver: { email: user.email } }));
+    const api = createClient({ serverUrl, token, language: i18n.language, onSignedOut });
     return {
       api,
       chooseServer: (url) => setSession({ serverUrl: url }),
       signIn: (answer) => setSession({ serverUrl, ...answer }),
       updateProfile: (profile) => changeThisSession((current) => ({ ...current, ...profile })),
-      signOut() {
+      signOut(invite) {
         // Without a connection the phone still forgets the token, and it lapses on the server.
         api.post('/auth/logout').catch(() => {});
-        forget();
+        setSession({ serverUrl, carriedOver: { invite } });
       },
     };
   }, [serverUrl, token, i18n.language]);
@@ -62,5 +63,8 @@ export function SessionProvider({ builtInServerUrl, children }) {
   return value && <SessionContext value={value}>{children}</SessionContext>;
 }
 
-/** The server, its `api` client and who is signed in. `accountKey` names one person on one server. */
+/**
+ * The server, its `api` client and who is signed in. `accountKey` names one person on one server.
+ * `carriedOver` has the `email` of someone whom the server signed out, or the `invite` they left for.
+ */
 export const useSession = () => use(SessionContext);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readInviteLink } from '../inviteLinks.js';
 import { LANGUAGES } from '../languages.js';
 import { clientId, email, name, requiredText, saying } from './fields.js';
 import { newOrganisationSchema } from './organisation.js';
@@ -10,7 +11,10 @@ const withoutGaps = (code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, '');
 export const accountEmail = email.transform((value) => value.toLowerCase());
 const password = z.string().min(1).max(128);
 const newPassword = z.string().min(8).max(128);
-const inviteCode = requiredText(32).transform((code) => withoutGaps(code).toUpperCase());
+// People paste the link, or the whole message that it came in.
+const inviteCode = requiredText(1000).transform((typed) =>
+  withoutGaps(readInviteLink(typed)?.code ?? typed).toUpperCase(),
+);
 const mailedCode = requiredText(32)
   .transform(withoutGaps)
   .refine((code) => /^\d{6}$/.test(code), saying('accounts:validation.code'));

@@ -4,9 +4,8 @@ import { DAY, toIso } from '@punchline/rules/time';
 import { conflict, orNotFound, ruleBroken } from '../http/errors.js';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
 import { publish } from '../notifications/publish.js';
-import { findTeam } from '../teams/queries.js';
-import { appointSupervisor, requireOwnTeam } from '../teams/service.js';
-import { activeAdminIds } from '../users/queries.js';
+import { fillSupervisorVacancy, requireOwnTeam } from '../teams/service.js';
+import { activeAdminIds, findUser } from '../users/queries.js';
 import {
   deleteInvite,
   findInvite,
@@ -92,8 +91,6 @@ export function redeemInvite(context, code, addPerson) {
   const { id, orgId, role, teamId, createdBy } = requireOpenInvite(context, code);
   const userId = addPerson({ orgId, role, teamId });
   markInviteUsed(context.db, id, userId);
-  const team = role === 'supervisor' && findTeam(context.db, orgId, teamId);
-  if (team && !team.supervisorId)
-    appointSupervisor(context, { id: createdBy, orgId }, team, userId);
+  fillSupervisorVacancy(context, { id: createdBy, orgId }, findUser(context.db, userId));
   return userId;
 }

@@ -31,7 +31,7 @@ function requireSupervisor(db, actor, userId) {
   return person;
 }
 
-export function appointSupervisor(context, actor, team, supervisorId) {
+function appointSupervisor(context, actor, team, supervisorId) {
   const supervisor = supervisorId && requireSupervisor(context.db, actor, supervisorId);
   saveSupervisor(context.db, team.id, supervisorId);
   if (supervisorId === team.supervisorId) return;
@@ -49,6 +49,14 @@ const announceChange = (context, { id, orgId }) =>
     refId: id,
     viewers: activeUserIds(context.db, orgId),
   });
+
+/** A Supervisor who arrives in a team that has none takes it on. */
+export function fillSupervisorVacancy(context, actor, { id, role, teamId, active }) {
+  const team = active && role === 'supervisor' && findTeam(context.db, actor.orgId, teamId);
+  if (!team || team.supervisorId) return;
+  appointSupervisor(context, actor, team, id);
+  announceChange(context, team);
+}
 
 export const updateTeam = (context, actor, id, { name, supervisorId, ...schedule }) =>
   context.transaction(() => {

@@ -8,7 +8,9 @@ export function readChecklist(db, orgId) {
        EXISTS (SELECT 1 FROM invites WHERE orgId = @orgId)
          OR (SELECT count(*) FROM users WHERE orgId = @orgId) > 1 AS invited,
        EXISTS (SELECT 1 FROM leads WHERE orgId = @orgId AND deleted = 0) AS addedLead,
-       EXISTS (SELECT 1 FROM checklists WHERE orgId = @orgId AND checkedHours) AS checkedHours,
+       EXISTS (SELECT 1 FROM checklists WHERE orgId = @orgId AND checkedHours)
+         OR EXISTS (SELECT 1 FROM timeRuleHistory WHERE orgId = @orgId)
+         OR EXISTS (SELECT 1 FROM schedules WHERE orgId = @orgId) AS checkedHours,
        EXISTS (SELECT 1 FROM checklists WHERE orgId = @orgId AND dismissed) AS dismissed`,
   ).get({ orgId });
   return Object.fromEntries(Object.entries(steps).map(([step, taken]) => [step, Boolean(taken)]));

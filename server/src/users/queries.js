@@ -64,8 +64,11 @@ export const findByStaffNumber = (db, orgId, staffNumber) =>
   );
 
 export const countLeadsOf = (db, ownerId) =>
-  sql(db, 'SELECT count(*) AS count FROM leads WHERE ownerId = ? AND deleted = 0').get(ownerId)
-    .count;
+  sql(
+    db,
+    `SELECT count(*) AS leadCount, count(*) - count(closedAt) AS openLeadCount
+     FROM leads WHERE ownerId = ? AND deleted = 0`,
+  ).get(ownerId);
 
 export const activeUserIds = (db, orgId) =>
   sql(db, 'SELECT id FROM users WHERE orgId = ? AND active').pluck().all(orgId);

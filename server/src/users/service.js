@@ -11,7 +11,7 @@ import { publish } from '../notifications/publish.js';
 import { assignSchedule } from '../schedules/assignments.js';
 import { peopleInScope, requireInScope, viewersOf } from '../scope.js';
 import { findTeam } from '../teams/queries.js';
-import { requireOwnTeam } from '../teams/service.js';
+import { fillSupervisorVacancy, requireOwnTeam } from '../teams/service.js';
 import { auditUserChange } from './audit.js';
 import {
   activeAdminIds,
@@ -40,11 +40,11 @@ export function addUser(context, person) {
 export const listUsers = ({ db }, actor, query) =>
   pageOfAll(searchPeople(findUsers(db, peopleInScope(db, actor)), query.q), query);
 
-const withLeadCount = (db, id) => ({ ...findUser(db, id), leadCount: countLeadsOf(db, id) });
+const withLeadCounts = (db, id) => ({ ...findUser(db, id), ...countLeadsOf(db, id) });
 
 export function readUser({ db }, actor, id) {
   requireInScope(db, actor, id);
-  return withLeadCount(db, id);
+  return withLeadCounts(db, id);
 }
 
 /** Stores changes that are already checked, with all that follows from them. */
@@ -91,7 +91,10 @@ export const updateUser = (context, actor, id, { scheduleId, effectiveFrom, ...c
     // Their team may have been deleted while they were deactivated.
     const teamIsGone = changes.active && !findTeam(db, actor.orgId, before.teamId);
     changeUser(context, actor, before, { ...(teamIsGone && { teamId: null }), ...changes });
+    const after = findUser(db, id);
+    if (after.role !== before.role || after.teamId !== before.teamId)
+      fillSupervisorVacancy(context, actor, after);
     if (scheduleId !== undefined)
       assignSchedule(context, actor, { userId: id, scheduleId, effectiveFrom });
-    return withLeadCount(db, id);
+    return withLeadCounts(db, id);
   });

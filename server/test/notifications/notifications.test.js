@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { companyFor } from '@punchline/dev/testing/serverTest.js';
+import { publish } from '../../src/notifications/publish.js';
 
 async function companyWithNews(t) {
   const company = await companyFor(t);
@@ -31,4 +32,19 @@ test("marking all as read clears one person's badge, on each of their phones", a
   assert.deepEqual([items.length, unreadCount], [3, 0]);
   assert.equal((await otherPhone.frames())[0].event, 'notification.changed');
   assert.equal((await outsider.get('/notifications')).unreadCount, 3);
+});
+
+test("N3: a notice's parameters are never read as options of the translator", async (t) => {
+  const { context, employee } = await companyFor(t);
+  const notice = {
+    to: [employee.id],
+    kind: 'attendance',
+    key: 'people:notices.accountDeleted',
+    params: { name: 'Otto', lng: -0.12, keySeparator: 'o', returnDetails: true },
+  };
+  context.transaction(() =>
+    publish(context, { event: 'people.changed', refId: 'otto', viewers: [], notices: [notice] }),
+  );
+  const [{ text }] = (await employee.get('/notifications')).items;
+  assert.match(text, /^Otto deleted their account/);
 });

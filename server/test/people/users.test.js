@@ -159,6 +159,27 @@ test('a team whose Supervisor has left goes to the next one invited into it', as
   assert.equal(await supervisorId(), next.id);
 });
 
+test('A6: a Supervisor promoted in, or moved into, a team that has none takes it on', async (t) => {
+  const { admin, supervisor, employee, outsider, team } = await companyFor(t);
+  const supervisorOf = async ({ id }) => (await admin.get(`/teams/${id}`)).supervisorId;
+  const shop = await admin.post('/teams', { name: 'Shop' });
+  const yard = await admin.post('/teams', { name: 'Yard' });
+
+  await change(admin, outsider, { teamId: shop.id });
+  assert.equal(await supervisorOf(shop), null);
+  await change(admin, outsider, { role: 'supervisor' });
+  assert.equal(await supervisorOf(shop), outsider.id);
+
+  await change(admin, employee, { role: 'supervisor' });
+  assert.equal(await supervisorOf(team), supervisor.id);
+  await change(admin, employee, { teamId: yard.id });
+  assert.equal(await supervisorOf(yard), employee.id);
+
+  await admin.patch(`/teams/${yard.id}`, { supervisorId: null });
+  await change(admin, employee, { staffNumber: '7' });
+  assert.equal(await supervisorOf(yard), null);
+});
+
 test('only a team with no active member can be deleted, and its announcements stay its own', async (t) => {
   const { admin, supervisor, employee, outsider, team } = await companyFor(t);
   await admin.post('/announcements', { title: 'Bonus', body: 'For Sales only', teamId: team.id });

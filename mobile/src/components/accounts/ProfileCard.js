@@ -5,6 +5,7 @@ import Avatar from '../ui/Avatar.js';
 import Card from '../ui/Card.js';
 import Chip from '../ui/Chip.js';
 import ListRow from '../ui/ListRow.js';
+import Row from '../ui/Row.js';
 
 export default function ProfileCard() {
   const { t } = useTranslation();
@@ -16,9 +17,13 @@ export default function ProfileCard() {
         leading={<Avatar name={user.name} size={52} />}
         title={user.name}
         detail={user.email}
-        trailing={<Chip tone="primary" label={t(`roles.${user.role}`)} />}
+        accessibilityHint={t('accounts:profile.title')}
         onPress={() => navigation.navigate('Profile')}
-      />
+      >
+        <Row>
+          <Chip tone="primary" label={t(`roles.${user.role}`)} />
+        </Row>
+      </ListRow>
     </Card>
   );
 }

@@ -4,7 +4,8 @@ import { useOutbox } from '../../store/OutboxContext.js';
 import { useSession } from '../../store/SessionContext.js';
 import Button from '../ui/Button.js';
 
-export default function SignOutButton() {
+/** Given an `invite`, `{ server, code }`, it goes on to join with it. */
+export default function SignOutButton({ invite }) {
   const { t } = useTranslation('accounts');
   const { signOut } = useSession();
   const confirm = useConfirm();
@@ -17,7 +18,7 @@ export default function SignOutButton() {
       confirmLabel: t('signOut.anyway'),
       cancelLabel: t('signOut.stay'),
     };
-    if (count === 0 || (await confirm(warning))) signOut();
+    if (count === 0 || (await confirm(warning))) signOut(invite);
   }
 
   return (
@@ -25,7 +26,7 @@ export default function SignOutButton() {
       variant="soft"
       tone="danger"
       icon="log-out-outline"
-      label={t('signOut.action')}
+      label={t(invite ? 'signOut.andJoin' : 'signOut.action')}
       onPress={signOutIfSure}
     />
   );

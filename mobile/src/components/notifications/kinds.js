@@ -1,7 +1,7 @@
 /** How each kind of notification looks, and the screen that shows its record. */
 export const NOTIFICATION_KINDS = {
   lead: {
-    icon: 'people-outline',
+    icon: 'briefcase-outline',
     tone: 'primary',
     destinationOf: ({ refId }) => ({ screen: 'Lead', params: { id: refId } }),
   },

@@ -3,16 +3,16 @@ import { useUpdatePerson } from '../../api/people.js';
 import { useConfirm } from '../../store/ConfirmContext.js';
 import Button from '../ui/Button.js';
 import { showToast } from '../ui/toast.js';
-import { useOpenLeadsOf } from './useOpenLeadsOf.js';
+import { hasLeadsToReassign, useShowLeadsOf } from './useShowLeadsOf.js';
 
 export default function ActivationButton({ person }) {
   const { t } = useTranslation('people');
   const confirm = useConfirm();
-  const openLeadsOf = useOpenLeadsOf();
-  const { id, name, active, leadCount } = person;
+  const showLeadsOf = useShowLeadsOf();
+  const { id, name, active, openLeadCount } = person;
   const update = useUpdatePerson({
     onSuccess(saved) {
-      if (!saved.active && saved.leadCount > 0) openLeadsOf(saved);
+      if (hasLeadsToReassign(saved)) showLeadsOf(saved);
       else
         showToast({
           message: t(saved.active ? 'activation.reactivated' : 'activation.deactivated', { name }),
@@ -23,7 +23,7 @@ export default function ActivationButton({ person }) {
   async function toggle() {
     const question = {
       title: t('activation.question', { name }),
-      message: t(leadCount > 0 ? 'activation.messageWithLeads' : 'activation.message'),
+      message: t(openLeadCount > 0 ? 'activation.messageWithLeads' : 'activation.message'),
       confirmLabel: t('activation.deactivate'),
     };
     if (!active || (await confirm(question))) update.mutate({ id, active: !active });

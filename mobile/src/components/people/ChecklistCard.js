@@ -4,6 +4,7 @@ import { useChecklist, useTickChecklist } from '../../api/people.js';
 import ListCard from '../ui/ListCard.js';
 import ListRow from '../ui/ListRow.js';
 import Section from '../ui/Section.js';
+import OwnClockSwitch from './OwnClockSwitch.js';
 
 const STEPS = [
   { step: 'invited', icon: 'person-add-outline', screen: 'Invite' },
@@ -48,6 +49,7 @@ export default function ChecklistCard() {
           );
         })}
       </ListCard>
+      <OwnClockSwitch />
     </Section>
   );
 }

@@ -2,22 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListCard from '../ui/ListCard.js';
 import ListRow from '../ui/ListRow.js';
-import { useOpenLeadsOf } from './useOpenLeadsOf.js';
+import { hasLeadsToReassign, useShowLeadsOf } from './useShowLeadsOf.js';
 
 export default function PersonRecordsCard({ person }) {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
-  const openLeadsOf = useOpenLeadsOf();
+  const showLeadsOf = useShowLeadsOf();
   const open = (screen) => () => navigation.navigate(screen, { userId: person.id });
-  const mustReassign = !person.active && person.leadCount > 0;
+  const mustReassign = hasLeadsToReassign(person);
   return (
     <ListCard>
       <ListRow
         icon={mustReassign ? 'swap-horizontal' : 'briefcase-outline'}
         tone={mustReassign ? 'warning' : 'primary'}
         title={t(mustReassign ? 'person.reassign' : 'common:tabs.Leads')}
-        detail={t('person.leadCount', { count: person.leadCount })}
-        onPress={() => openLeadsOf(person)}
+        detail={t('person.leadCount', {
+          count: mustReassign ? person.openLeadCount : person.leadCount,
+        })}
+        onPress={() => showLeadsOf(person)}
       />
       <ListRow
         icon="calendar-outline"

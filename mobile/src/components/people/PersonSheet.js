@@ -9,24 +9,31 @@ import PlaceFields from './PlaceFields.js';
 
 export default function PersonSheet({ person, onClose }) {
   const { t } = useTranslation('people');
-  const { id, role, teamId, expectedToClockIn } = person;
+  const { id, name, role, teamId, expectedToClockIn } = person;
   const staffNumber = person.staffNumber ?? '';
-  const form = useSchemaForm(userChangeSchema, { role, teamId, staffNumber, expectedToClockIn });
+  const form = useSchemaForm(userChangeSchema, {
+    name,
+    role,
+    teamId,
+    staffNumber,
+    expectedToClockIn,
+  });
   const update = useUpdatePerson({ form, onSuccess: onClose });
 
   // Sending the rest would undo what another Admin changed while this sheet was open.
   function saveEdited(values) {
-    const edited = Object.entries(values).filter(([name]) => form.getFieldState(name).isDirty);
+    const edited = Object.entries(values).filter(([key]) => form.getFieldState(key).isDirty);
     update.mutate({ id, ...Object.fromEntries(edited) });
   }
 
   return (
     <FormSheet
-      title={person.name}
+      title={t('person.edit')}
       form={form}
       write={{ ...update, mutate: saveEdited }}
       onClose={onClose}
     >
+      <Field name="name" label={t('person.name')} kind="name" />
       <PlaceFields teamName={person.teamName} />
       <Field
         name="staffNumber"

@@ -1,17 +1,15 @@
 import { ROLES } from '@punchline/rules/schemas/people';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useTeams } from '../../api/people.js';
 import ChoiceChips from '../ui/ChoiceChips.js';
 import Field from '../ui/Field.js';
-import SelectField from '../ui/SelectField.js';
+import TeamField from './TeamField.js';
 
 /** A form's `role` and `teamId`. */
 export default function PlaceFields({ teamName }) {
   const { t } = useTranslation('people');
   const role = useWatch({ name: 'role' });
   const roles = ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }));
-  const teams = (useTeams().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
       <Field
@@ -21,13 +19,7 @@ export default function PlaceFields({ teamName }) {
         hint={t(`roleHints.${role}`)}
         options={roles}
       />
-      <Field
-        name="teamId"
-        as={SelectField}
-        label={t('team')}
-        options={[{ value: null, label: t('noTeam') }, ...teams]}
-        fallback={teamName}
-      />
+      <Field name="teamId" as={TeamField} label={t('team')} fallback={teamName} />
     </>
   );
 }

@@ -9,12 +9,18 @@ import FormSheet from '../ui/FormSheet.js';
 import SelectField from '../ui/SelectField.js';
 
 /** Edits `team`, or adds one. */
-export default function TeamSheet({ team, onClose }) {
+export default function TeamSheet({ team, onSaved, onClose }) {
   const { t } = useTranslation('people');
   const { id, name = '', supervisorId = null, supervisorName } = team ?? {};
   const [clientId] = useState(() => uuid());
   const form = useSchemaForm(teamSchema, { name, supervisorId, clientId });
-  const save = useSaveTeam(id, { form, onSuccess: onClose });
+  const save = useSaveTeam(id, {
+    form,
+    onSuccess(saved) {
+      onSaved?.(saved);
+      onClose();
+    },
+  });
   const candidates = (usePeople().data ?? [])
     .filter((person) => person.active && MANAGERS.includes(person.role))
     .map((person) => ({ value: person.id, label: person.name }));

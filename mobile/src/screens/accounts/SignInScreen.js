@@ -9,14 +9,19 @@ import Button from '../../components/ui/Button.js';
 import Stack from '../../components/ui/Stack.js';
 import SubmitButton from '../../components/ui/SubmitButton.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSession } from '../../store/SessionContext.js';
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation('accounts');
-  const form = useSchemaForm(signInSchema, { email: '', password: '' });
+  const email = useSession().carriedOver?.email ?? '';
+  const form = useSchemaForm(signInSchema, { email, password: '' });
   const signIn = useSignIn(form);
   const options = useServerOptions();
   return (
-    <EntryPage title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
+    <EntryPage
+      title={t('signIn.title')}
+      subtitle={t(email ? 'signIn.signedOut' : 'signIn.subtitle')}
+    >
       <FormProvider {...form}>
         <EmailField />
         <PasswordField

@@ -1,10 +1,5 @@
 import NotificationsScreen from './NotificationsScreen.js';
 
 export const notificationRoutes = [
-  {
-    name: 'Notifications',
-    path: 'notifications',
-    component: NotificationsScreen,
-    menu: { section: 'general', icon: 'notifications-outline', label: 'notifications:title' },
-  },
+  { name: 'Notifications', path: 'notifications', component: NotificationsScreen },
 ];

@@ -1,4 +1,5 @@
 import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
+import AlreadySignedInScreen from './AlreadySignedInScreen.js';
 import InviteScreen from './InviteScreen.js';
 import PeopleScreen from './PeopleScreen.js';
 import PersonScreen from './PersonScreen.js';
@@ -29,4 +30,5 @@ export const peopleRoutes = [
     roles: ADMINS,
     menu: { section: 'people', icon: 'person-add-outline', label: 'people:invite.title' },
   },
+  { name: 'AlreadySignedIn', path: 'join', component: AlreadySignedInScreen },
 ];

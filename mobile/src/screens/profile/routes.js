@@ -3,12 +3,7 @@ import LanguageScreen from './LanguageScreen.js';
 import ProfileScreen from './ProfileScreen.js';
 
 export const profileRoutes = [
-  {
-    name: 'Profile',
-    path: 'account',
-    component: ProfileScreen,
-    menu: { section: 'general', icon: 'person-circle-outline', label: 'accounts:profile.title' },
-  },
+  { name: 'Profile', path: 'account', component: ProfileScreen },
   {
     name: 'Language',
     path: 'language',
