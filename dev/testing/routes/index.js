@@ -8,6 +8,7 @@ import { noticeExamples } from './notices.js';
 import { organisationExamples } from './organisation.js';
 import { payrollExamples } from './payroll.js';
 import { peopleExamples } from './people.js';
+import { routingExamples } from './routing.js';
 
 /** At least one valid call for every route. The server's proofs and the benchmark all run these. */
 export const examples = [
@@ -16,6 +17,7 @@ export const examples = [
   ...organisationExamples,
   ...leadExamples,
   ...followUpExamples,
+  ...routingExamples,
   ...importExamples,
   ...clockExamples,
   ...leaveExamples,

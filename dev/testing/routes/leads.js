@@ -22,7 +22,7 @@ const filtered = async (scene) => ({ query: await filters(scene) });
 
 export const leadExamples = [
   example('GET /leads', SIGNED_IN),
-  example('GET /leads, searching', SIGNED_IN, withQuery({ q: '555 0142' })),
+  example('GET /leads, searching', SIGNED_IN, withQuery({ q: '5550142' })),
   example('GET /leads, filtered', SIGNED_IN, filtered),
   example('GET /leads/count', SIGNED_IN),
   example('GET /leads/count, filtered', SIGNED_IN, filtered),

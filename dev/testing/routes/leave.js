@@ -11,7 +11,7 @@ import {
   example,
   withBody,
 } from './example.js';
-import { personalIdOf, repeatable } from './records.js';
+import { aLead, personalIdOf, repeatable } from './records.js';
 
 function aDayOff({ newWorkday }, reason) {
   const date = newWorkday();
@@ -30,6 +30,14 @@ async function approvedLeave(scene) {
   return id;
 }
 
+async function handingOver(scene) {
+  const { employee, supervisor } = scene;
+  const id = await aRequest(scene);
+  const { start } = await employee.get(`/leave-requests/${id}`);
+  await employee.post('/reminders', { leadId: await aLead(scene), dueAt: `${start}T15:00:00Z` });
+  return { id, body: { handover: 'colleague', ownerId: supervisor.id } };
+}
+
 const ofTheEmployee = ({ employee, year }) => ({ query: { userId: employee.id, year } });
 
 export const leaveExamples = [
@@ -38,6 +46,7 @@ export const leaveExamples = [
   example('POST /leave-requests', SIGNED_IN, (scene) => ({ body: aDayOff(scene, 'Moving house') })),
   example('GET /leave-requests/:id', IN_SCOPE, about(aRequest)),
   example('POST /leave-requests/:id/approve', THEIR_MANAGERS, about(aRequest, {})),
+  example('POST /leave-requests/:id/approve, handing over', THEIR_MANAGERS, handingOver),
   example('POST /leave-requests/:id/reject', THEIR_MANAGERS, about(aRequest, { reviewNote: 'No' })),
   example('POST /leave-requests/:id/cancel', THE_EMPLOYEE, about(aRequest)),
   example('POST /leave-requests/:id/revoke', THEIR_ADMIN, about(approvedLeave, { reason: 'Ill' })),

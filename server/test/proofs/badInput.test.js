@@ -9,13 +9,26 @@ import fc from 'fast-check';
 import { prepareCompany } from './support/companyCopies.js';
 import { watchDatabase } from './support/databaseWatch.js';
 import { ODD_BODIES, ODD_IDS, ODD_QUERIES, oddChanges } from './support/oddValues.js';
-import { declaredFields, withValue } from '@punchline/dev/testing/routes/fields.js';
+import {
+  declaredFields,
+  routesByName,
+  sentFields,
+  withValue,
+} from '@punchline/dev/testing/routes/fields.js';
 
 const SEED = Number(process.env.SEED ?? 1);
 const ROUNDS = Number(process.env.ROUNDS ?? 5);
 
-function changesFor(example) {
-  const fields = declaredFields(example.route);
+/** A route that answers with a page reads its own body, so its example says what the fields are. */
+function fieldsOf(example, call) {
+  const declared = declaredFields(example.route);
+  if (routesByName.get(example.route).body) return declared;
+  const posted = sentFields({ body: call.body });
+  return [...declared, ...posted.map(({ path }) => ({ path, rules: { type: 'string' } }))];
+}
+
+function changesFor(example, call) {
+  const fields = fieldsOf(example, call);
   const replacing = (part, values) => values.map((value) => [[[part], value]]);
   const takes = (part) => fields.some(({ path }) => path[0] === part);
   // Each mapping that passes starts a thread to read its file.
@@ -37,7 +50,7 @@ async function sendOddCalls({ db, scene }, example, afterStoring) {
   const callers = example.who.filter((who) => scene[who]);
   let call = await example.prepare(scene);
   let changedTables = await watchDatabase(db);
-  for (const [turn, changes] of changesFor(example).entries()) {
+  for (const [turn, changes] of changesFor(example, call).entries()) {
     const who = callers[turn % callers.length];
     const odd = changes.reduce((whole, change) => withValue(whole, ...change), call);
     const send = () => sendAs(call.as ?? scene[who], example, odd);

@@ -133,3 +133,22 @@ test('an import stores nothing until it is committed', async (t) => {
     invalid: 1,
   });
 });
+
+test('a web form takes a post from the business’s own site', async (t) => {
+  const { url, admin, guest, team } = await companyFor(t);
+  await admin.post('/lead-forms', { name: 'Flyer', teamId: team.id });
+  const { id, key } = await admin.post('/lead-forms', { name: 'Website' });
+  assert.equal(typeof id, 'string');
+
+  const enquiry = { name: 'Vic', phone: '+12025550142', email: 'vic@example.com', notes: 'Blinds' };
+  const page = String(await guest.get(`/f/${key}`));
+  for (const field of Object.keys(enquiry))
+    assert.match(page, new RegExp(`<form.*name="${field}"`, 's'));
+  const { status } = await fetch(`${url}/f/${key}`, {
+    method: 'POST',
+    body: new URLSearchParams(enquiry),
+    headers: { Origin: 'https://shop.example' },
+  });
+  assert.equal(status, 200);
+  assertRecord('Lead', (await admin.get('/leads')).items[0], { ...enquiry, source: 'web' });
+});

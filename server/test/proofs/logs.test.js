@@ -12,6 +12,7 @@ const SECRET_FIELDS = [
   'password',
   'newPassword',
   'code',
+  'key',
   'lat',
   'lng',
   'email',
