@@ -1,4 +1,5 @@
 import { Worker } from 'node:worker_threads';
+import { ApiError } from '../http/errors.js';
 import { buildReport } from './buildReport.js';
 
 export const createInlineRunner = (db) => ({
@@ -14,10 +15,11 @@ export function createWorkerRunner(databasePath) {
   function startWorker() {
     let crash = new Error('The report worker stopped');
     return new Worker(new URL('./worker.js', import.meta.url), { workerData: { databasePath } })
-      .on('message', ({ jobId, result, error }) => {
+      .on('message', ({ jobId, result, refusal, error }) => {
         const { resolve, reject } = jobs.get(jobId);
         jobs.delete(jobId);
-        if (error) reject(error);
+        if (refusal) reject(new ApiError(refusal.status, refusal.key, refusal));
+        else if (error) reject(error);
         else resolve(result);
       })
       .on('error', (error) => (crash = error))
