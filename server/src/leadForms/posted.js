@@ -14,29 +14,29 @@ export const readBody = [
   express.raw({ type: ['urlencoded', 'multipart'], limit: LIMIT }),
 ];
 
-async function entriesOf({ body = {}, headers }) {
-  if (!Buffer.isBuffer(body)) return Object.entries(body);
-  try {
-    const posted = new Response(body, { headers: { 'Content-Type': headers['content-type'] } });
-    return [...(await posted.formData())];
-  } catch {
-    throw new ApiError(400, 'common:errors.unreadable');
-  }
-}
-
 function toText(value) {
   if (value instanceof Blob) return value.name;
   if (typeof value === 'string') return value.replaceAll('\r\n', '\n').trim();
   return value === null ? '' : JSON.stringify(value);
 }
 
-/** Gives the enquiry as `typed`. Answers that a lead has no field for join its notes. */
-export async function readPosted(request) {
+async function answersIn({ body = {}, headers }) {
+  const entries = Buffer.isBuffer(body)
+    ? await new Response(body, { headers: { 'Content-Type': headers['content-type'] } }).formData()
+    : Object.entries(body);
   const answers = new Map();
-  for (const [field, value] of await entriesOf(request)) {
+  for (const [field, value] of entries) {
     const text = toText(value);
     if (text) answers.set(field, answers.has(field) ? `${answers.get(field)}, ${text}` : text);
   }
+  return answers;
+}
+
+/** Gives the enquiry as `typed`. Answers that a lead has no field for join its notes. */
+export async function readPosted(request) {
+  const answers = await answersIn(request).catch(() => {
+    throw new ApiError(400, 'common:errors.unreadable');
+  });
   const {
     name,
     company,

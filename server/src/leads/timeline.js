@@ -1,5 +1,6 @@
 import { toIso } from '@punchline/rules/time';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
+import { storedText } from '../storedText.js';
 import { requireLead } from './access.js';
 import { activitiesBefore, addActivity, findActivity } from './activities.js';
 import { announce, noticeTo } from './notices.js';
@@ -18,7 +19,7 @@ function describeChange({ field, ...values }, t) {
 function presentActivity({ id, leadId, userId, userName, type, textKey, params, at }, t) {
   const { changes = [], text: note, outcome = null, ...values } = JSON.parse(params);
   const text = [
-    textKey && t(textKey, values),
+    textKey && storedText(t, textKey, values),
     note,
     ...changes.map((one) => describeChange(one, t)),
   ]

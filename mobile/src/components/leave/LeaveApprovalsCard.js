@@ -15,7 +15,7 @@ export default function LeaveApprovalsCard() {
   return (
     <Card flush>
       <ListRow
-        icon="sunny-outline"
+        icon="airplane-outline"
         tone="warning"
         title={t('review.waiting', { count: data.total })}
         detail={t('review.first', {

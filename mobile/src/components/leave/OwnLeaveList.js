@@ -25,7 +25,7 @@ export default function OwnLeaveList() {
         </OwnBalanceCard>
       }
       empty={
-        <EmptyState icon="sunny-outline" title={t('empty.title')} message={t('empty.message')} />
+        <EmptyState icon="airplane-outline" title={t('empty.title')} message={t('empty.message')} />
       }
       renderItem={(request) => (
         <Card flush>

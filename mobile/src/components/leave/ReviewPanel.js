@@ -29,15 +29,21 @@ export default function ReviewPanel({ request }) {
       ))}
       <OthersOff {...request.othersOff} />
       {followUps.count > 0 && (
-        <HandoverFields
-          followUps={followUps}
-          choices={followUps.leadCount > 0 ? HANDOVERS : OWN_HANDOVERS}
-        />
+        <>
+          <HandoverFields
+            followUps={followUps}
+            choices={followUps.leadCount > 0 ? HANDOVERS : OWN_HANDOVERS}
+          />
+          <ColleagueField exceptId={request.userId} />
+        </>
       )}
-      <ColleagueField exceptId={request.userId} />
       <ReviewButtons
         busy={approve.isPending || approve.isSuccess}
-        onApprove={form.handleSubmit((values) => approve.mutate(values))}
+        onApprove={
+          followUps.count > 0
+            ? form.handleSubmit((values) => approve.mutate(values))
+            : () => approve.mutate({})
+        }
         onReject={() => setRejecting(true)}
       />
       {isRejecting && <RejectSheet request={request} onClose={() => setRejecting(false)} />}

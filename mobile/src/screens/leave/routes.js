@@ -13,7 +13,7 @@ export const leaveRoutes = [
     name: 'Leave',
     path: 'leave',
     component: LeaveScreen,
-    menu: listed('sunny-outline', 'leave:title'),
+    menu: listed('airplane-outline', 'leave:title'),
   },
   { name: 'LeaveRequest', path: 'leave-request', component: LeaveRequestScreen },
   { name: 'LeaveDetail', path: 'leave/:id', component: LeaveDetailScreen },
@@ -30,6 +30,6 @@ export const leaveRoutes = [
     path: 'leave-policy',
     component: LeavePolicyScreen,
     roles: ADMINS,
-    menu: listed('options-outline', 'leave:policy.title'),
+    menu: { section: 'workRules', icon: 'options-outline', label: 'leave:policy.title' },
   },
 ];
