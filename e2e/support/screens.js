@@ -40,6 +40,7 @@ export async function sampleWithLinks(server) {
     'public-holidays': 2027,
     schedules: await firstOf('/schedules'),
     teams: company.teams.sales.id,
+    'web-forms': await firstOf('/lead-forms'),
   };
   const links = SIGNED_IN_PATHS.map(
     (path) => `/${path.replace(/:\w+\??/, () => values[path.split('/')[0]].toString())}`,
