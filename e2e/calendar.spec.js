@@ -28,7 +28,7 @@ test('A7: an Admin changes the settings, and a failed save keeps what was typed'
   const page = await openApp(company.admin);
   await openFromMore(page, 'Organisation settings');
   await fillIn(page, {
-    'Organisation name': 'Chai Point',
+    'Business name': 'Chai Point',
     'Annual leave (days)': '22,5',
     'Grace (minutes)': '999',
   });

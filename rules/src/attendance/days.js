@@ -61,7 +61,7 @@ export function buildDays({ calendarDays, events, leave: approved = [], now }) {
       absent,
       leave,
       leaveByType,
-      holiday: day.holiday !== null && day.isScheduled && day.employed && !firstIn ? 1 : 0,
+      holiday: day.holiday !== null && day.isScheduled && !firstIn ? 1 : 0,
       holidayName: day.holiday,
       workedMs,
       breakMs,

@@ -1,12 +1,11 @@
 import { toIso } from '@punchline/rules/time';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
+import { storedText } from '../storedText.js';
 import { entriesBefore } from './queries.js';
 
 function presentEntry(row, t) {
   const { id, area, actorId, actorName, userId, userName, reason } = row;
   const params = JSON.parse(row.params);
-  // Kept apart from i18next's own options, where a workplace's `lng` would be read as a language.
-  const text = t(row.textKey, { replace: params, count: params.count, context: params.context });
   return {
     id,
     area,
@@ -14,7 +13,7 @@ function presentEntry(row, t) {
     actorName,
     userId,
     userName,
-    text,
+    text: storedText(t, row.textKey, params),
     params,
     reason,
     at: toIso(row.at),

@@ -12,13 +12,14 @@ function narrowDay(day, person) {
     person.inactivePeriods.some((period) => period.fromAt < from && endOf(period) > until);
   const hasLeft = isInactive(day.startsAt, day.endsAt);
   const employed = person.joinedAt < day.endsAt && !hasLeft;
+  const isOnStaff =
+    person.joinedAt <= day.workStartsAt && !isInactive(day.endsAt, day.workStartsAt);
+  const isScheduled = day.isScheduled && isOnStaff;
   const isExpected =
-    day.isExpected &&
-    expectedSince(person, day.date) <= day.workStartsAt &&
-    !isInactive(day.endsAt, day.workStartsAt);
-  return employed && isExpected === day.isExpected
+    day.isExpected && isOnStaff && expectedSince(person, day.date) <= day.workStartsAt;
+  return employed && isOnStaff && isExpected === day.isExpected
     ? day
-    : { ...day, employed, hasLeft, isExpected };
+    : { ...day, employed, hasLeft, isScheduled, isExpected };
 }
 
 function isExpectedThroughout(days, person) {

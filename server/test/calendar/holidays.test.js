@@ -91,3 +91,14 @@ test("the country's list is offered by region, a day at a time, with those alrea
   await admin.patch('/organisation', { country: 'TV' });
   assert.deepEqual(await offered(), []);
 });
+
+test('a holiday counts for nobody who was deactivated that day, or joined after work would have begun', async (t) => {
+  const { admin, employee, outsider, hire, clock, days } = await calendarCompany(t);
+  await admin.post('/holidays', FOUNDERS_DAY);
+  clock.set('2027-03-02T07:00Z');
+  await admin.patch(`/users/${outsider.id}`, { active: false });
+  clock.set('2027-03-02T19:00Z');
+  const joiner = await hire('Joe Joiner');
+  const counted = (person) => days(person, FOUNDERS_DAY.date)[0].holiday;
+  assert.deepEqual([employee, outsider, joiner].map(counted), [1, 0, 0]);
+});

@@ -8,8 +8,8 @@ import { showToast } from '../ui/toast.js';
 import EffectiveFromField from './EffectiveFromField.js';
 import PreviewSheet from './PreviewSheet.js';
 
-/** A screen of the organisation's settings. Time rules go last, above the day they apply from. */
-export default function SettingsForm({ title, children }) {
+/** A screen of the organisation's settings. Its children are time rules, which apply from a chosen day. */
+export default function SettingsForm({ title, children, otherSettings }) {
   const { t } = useTranslation('organisation');
   const { utcOffsets, ...settings } = useSession().organisation;
   const form = useSchemaForm(organisationChangeSchema, { ...settings, effectiveFrom: null });
@@ -21,6 +21,7 @@ export default function SettingsForm({ title, children }) {
     <FormScreen title={title} form={form} write={update}>
       {children}
       {update.changesTimeRules && <EffectiveFromField />}
+      {otherSettings}
       {update.preview && <PreviewSheet {...update.preview} />}
     </FormScreen>
   );

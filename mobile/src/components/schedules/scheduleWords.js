@@ -19,13 +19,12 @@ export function describeWorkdays({ workdays }, format) {
   return `${format.weekday(first)} – ${format.weekday(last)}`;
 }
 
-/** A line never breaks inside a time. */
 export const describeTimes = ({ start, end }, format) =>
-  `${format.clock(start)} – ${format.clock(end)}`.replaceAll(' ', '\u00a0');
+  `${format.clock(start)} – ${format.clock(end)}`;
 
 /** The props of a `ListRow` that shows a schedule. */
 export const scheduleRow = (schedule, format) => ({
   icon: isOvernight(schedule) ? 'moon-outline' : 'sunny-outline',
   title: schedule.name,
-  detail: `${describeWorkdays(schedule, format)} · ${describeTimes(schedule, format)}`,
+  detail: `${describeWorkdays(schedule, format)}\n${describeTimes(schedule, format)}`,
 });

@@ -16,8 +16,8 @@ export default function OrganisationSettingsScreen() {
   const hasSchedules = useSchedules().data?.length > 0;
   const field = (name) => ({ name, label: t(`fields.${name}`) });
   const choice = (name) => ({ ...field(name), as: SelectField, fallback: organisation[name] });
-  return (
-    <SettingsForm title={t('title')}>
+  const otherSettings = (
+    <>
       <Section title={t('sections.business')}>
         <Field {...field('name')} kind="name" />
         <Field {...choice('country')} options={regions?.countries} />
@@ -31,6 +31,10 @@ export default function OrganisationSettingsScreen() {
           hint={t('hints.supervisorsApproveCorrections')}
         />
       </Section>
+    </>
+  );
+  return (
+    <SettingsForm title={t('title')} otherSettings={otherSettings}>
       <Section title={t('sections.day')}>
         <Field {...choice('timeZone')} options={regions?.timeZones} />
         <Field

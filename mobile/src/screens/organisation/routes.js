@@ -9,7 +9,7 @@ export const organisationRoutes = [
     component: OvertimeScreen,
     roles: ADMINS,
     menu: {
-      section: 'attendance',
+      section: 'workRules',
       icon: 'hourglass-outline',
       label: 'organisation:overtime.title',
     },

@@ -11,7 +11,7 @@ export const scheduleRoutes = [
     name: 'Schedules',
     path: 'schedules',
     component: SchedulesScreen,
-    menu: { section: 'attendance', icon: 'time-outline', label: 'schedules:title' },
+    menu: { section: 'workRules', icon: 'time-outline', label: 'schedules:title' },
   },
   { name: 'NewSchedule', path: 'new-schedule', component: NewScheduleScreen },
   { name: 'Schedule', path: 'schedules/:id', component: ScheduleScreen },
@@ -20,7 +20,7 @@ export const scheduleRoutes = [
     name: 'Holidays',
     path: 'holidays',
     component: HolidaysScreen,
-    menu: { section: 'attendance', icon: 'sparkles-outline', label: 'schedules:holidays.title' },
+    menu: { section: 'workRules', icon: 'sparkles-outline', label: 'schedules:holidays.title' },
   },
   { name: 'PublicHolidays', path: 'public-holidays/:year', component: PublicHolidaysScreen },
 ].map((route) => ({ ...route, roles: ADMINS }));
