@@ -47,7 +47,7 @@ function read(db, { orgId }) {
     writeTable(db, file, table, orgId);
   }
   zip.end();
-  return Buffer.concat(parts);
+  return parts;
 }
 
-export default { url: import.meta.url, read };
+export default { url: import.meta.url, read, render: (parts) => Buffer.concat(parts) };
