@@ -51,6 +51,26 @@ test('C8: an Admin clears the list in a few taps, and the person sees the trail'
   expect(await accessibilityFaults(phone)).toEqual([]);
 });
 
+test('C6: of two clock-ins in a row, the Admin sees both and is offered a time between', async ({
+  openApp,
+  company: { admin, employee },
+  setTime,
+}) => {
+  await setTime('2027-03-02T08:00:00Z');
+  await queueTaps(employee, {
+    '2027-03-01T09:00:00Z': 'in',
+    '2027-03-01T09:30:00Z': 'in',
+    '2027-03-01T17:00:00Z': 'out',
+  });
+  const office = await openApp(admin, { path: '/corrections' });
+  await tap(office, 'Review');
+  await expect(text(office.getByRole('dialog'), /^Clock-in · /)).toHaveText([/9:00/, /9:30/]);
+  await expect(button(office, /^Clock-out time: Yesterday, 9:15/)).toBeVisible();
+  await pick(office, 'Forgot to clock out');
+  await tap(office, 'Save correction');
+  await expect(text(office, 'Nothing to fix')).toBeVisible();
+});
+
 test('a person asks for a correction, and their Supervisor rejects one and approves the next', async ({
   openApp,
   company: { admin, employee, supervisor },

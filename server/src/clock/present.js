@@ -17,3 +17,13 @@ export const presentEvent = (event, { date, review }) => ({
   date,
   review,
 });
+
+/** The shift of a calendar `day` and the sessions worked on it, which a correction starts from. */
+export function presentTimes({ date, workStartsAt, workEndsAt }, { sessions }) {
+  const present = (event) => event && presentEvent(event, { date, review: null });
+  return {
+    workStartsAt: toIso(workStartsAt),
+    workEndsAt: toIso(workEndsAt),
+    sessions: sessions.map((pair) => ({ in: present(pair.in), out: present(pair.out) })),
+  };
+}

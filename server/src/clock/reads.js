@@ -1,5 +1,5 @@
 import { clockStateAt } from '@punchline/rules/attendance/clockState';
-import { addDays, monthOf, toIso } from '@punchline/rules/time';
+import { addDays, monthOf } from '@punchline/rules/time';
 import { attendanceOf } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { correctionsOn } from '../corrections/queries.js';
@@ -11,7 +11,7 @@ import { isMonthLocked } from '../monthLocks/guard.js';
 import { requireInScope } from '../scope.js';
 import { findUser } from '../users/queries.js';
 import { placeOf } from './pairing.js';
-import { presentEvent } from './present.js';
+import { presentEvent, presentTimes } from './present.js';
 import { eventsBefore, eventsBetween } from './queries.js';
 
 const DAYS_EITHER_SIDE = 7;
@@ -41,18 +41,17 @@ export function readDay({ db, clock }, actor, { date, userId = actor.id }) {
   const calendar = loadCalendar(db, actor.orgId, now);
   const [figures] = attendanceOf(db, calendar, { userId, from: date, to: date, now });
   const [day] = calendar.daysOf(userId, date, date);
-  const present = (event, review = null) => event && presentEvent(event, { date, review });
   return {
     ...figures,
+    ...presentTimes(day, figures),
     userId,
     name: findUser(db, userId).name,
     isWorkday: day.isWorkday,
-    workStartsAt: toIso(day.workStartsAt),
-    workEndsAt: toIso(day.workEndsAt),
     hasBegun: day.startsAt <= now,
     locked: isMonthLocked(db, actor.orgId, monthOf(date)),
-    sessions: figures.sessions.map((pair) => ({ in: present(pair.in), out: present(pair.out) })),
-    flagged: figures.flagged.map(({ event, cause }) => present(event, cause)),
+    flagged: figures.flagged.map(({ event, cause }) =>
+      presentEvent(event, { date, review: cause }),
+    ),
     corrections: correctionsOn(db, userId, date),
     requests: requestsOn(db, userId, date).map(presentRequestsTo(db, actor)),
   };

@@ -1,6 +1,6 @@
-import { toIso } from '@punchline/rules/time';
+import { attendanceOf } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
-import { presentEvent } from '../clock/present.js';
+import { presentEvent, presentTimes } from '../clock/present.js';
 import { findEvent } from '../clock/queries.js';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
 import { peopleInScope } from '../scope.js';
@@ -27,9 +27,9 @@ export function listUnresolved({ db, clock }, { orgId }, { limit, cursor }) {
     present({ eventId, userId, name, date, cause }) {
       const review = cause === 'missing_clock_out' ? null : cause;
       const event = presentEvent(findEvent(db, eventId), { date, review });
-      const [{ workStartsAt, workEndsAt }] = calendar.daysOf(userId, date, date);
-      const shift = { workStartsAt: toIso(workStartsAt), workEndsAt: toIso(workEndsAt) };
-      return { id: eventId, userId, name, date, cause, event, ...shift };
+      const [day] = calendar.daysOf(userId, date, date);
+      const [figures] = attendanceOf(db, calendar, { userId, from: date, to: date, now });
+      return { id: eventId, userId, name, date, cause, event, ...presentTimes(day, figures) };
     },
   });
 }

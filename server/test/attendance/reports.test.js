@@ -108,6 +108,16 @@ test('someone on a night shift is in now after midnight, and the shift counts on
   assert.equal(rowOf(await admin.get('/reports/attendance?date=2027-03-01'), employee).present, 1);
 });
 
+test('someone who arrives before midnight for a midnight shift is in now', async (t) => {
+  const { clock, admin, employee } = await companyFor(t);
+  const bakery = { name: 'Bakery', workdays: [1, 2, 3, 4, 5], start: '00:00', end: '08:00' };
+  const { id: scheduleId } = await admin.post('/schedules', bakery);
+  await admin.patch(`/users/${employee.id}`, { scheduleId });
+  await workAt(clock, employee, march(2, '23:55'));
+  const { clockedIn, present } = rowOf(await admin.get('/reports/attendance'), employee);
+  assert.deepEqual([clockedIn, present], [true, 0]);
+});
+
 test('A5: people are in the reports of the days that they were employed, and no others', async (t) => {
   const { clock, admin, hire, outsider } = await companyFor(t);
   clock.set(march(10, '18:00'));

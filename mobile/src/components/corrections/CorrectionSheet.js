@@ -7,12 +7,12 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../store/SessionContext.js';
 import EventRow from '../clock/EventRow.js';
-import Card from '../ui/Card.js';
 import ChoiceChips from '../ui/ChoiceChips.js';
 import FormSheet from '../ui/FormSheet.js';
+import ListCard from '../ui/ListCard.js';
 import { showToast } from '../ui/toast.js';
 import CorrectionFields from './CorrectionFields.js';
-import { actionsFor, bodyOf, draftOf } from './draft.js';
+import { actionsFor, bodyOf, draftOf, rivalOf } from './draft.js';
 
 /** An Admin corrects a day here, and anyone else asks for their own to be corrected. */
 export default function CorrectionSheet({ day, target, onClose }) {
@@ -42,7 +42,7 @@ export default function CorrectionSheet({ day, target, onClose }) {
     form.reset({ ...form.getValues(), ...draftOf({ ...subject, action: chosen }) });
   }
 
-  const shownEvent = target.event ?? target.openedBy;
+  const shown = [rivalOf(day, target.event), target.event, target.openedBy].filter(Boolean);
   return (
     <FormSheet
       title={isAdmin ? `${day.name}, ${format.day(day.date, 'short')}` : t('request.ask')}
@@ -52,10 +52,12 @@ export default function CorrectionSheet({ day, target, onClose }) {
       submitTone={action === 'void' ? 'danger' : 'primary'}
       onClose={onClose}
     >
-      {shownEvent && (
-        <Card flush>
-          <EventRow event={shownEvent} />
-        </Card>
+      {shown.length > 0 && (
+        <ListCard>
+          {shown.map((event) => (
+            <EventRow key={event.id} event={event} />
+          ))}
+        </ListCard>
       )}
       {actions.length > 1 && (
         <ChoiceChips

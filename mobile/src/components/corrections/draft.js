@@ -13,11 +13,25 @@ export function actionsFor({ event }, isAdmin) {
   return [...adding, ...(event.review ? ['confirm'] : []), 'change', 'void'];
 }
 
+/** The counted time of the same type that an out-of-order one follows, if there is one. */
+export function rivalOf({ sessions }, event) {
+  if (event?.review !== 'out_of_order') return undefined;
+  return sessions.map((pair) => pair[event.type]).findLast((other) => other?.at < event.at);
+}
+
+/** The other end of an hour's break between two times of one type, or midway if they are close. */
+function timeBetween(earlier, later) {
+  const [from, to] = [Date.parse(earlier.at), Date.parse(later.at)];
+  const away = Math.min(HOUR, (to - from) / 2);
+  return later.type === 'in' ? to - away : from + away;
+}
+
 function likelyAddition(day, { event, adding, openedBy }) {
   const shiftStart = Date.parse(day.workStartsAt);
   if (event) {
+    const rival = rivalOf(day, event);
     const hourBefore = Date.parse(event.at) - HOUR;
-    const at = event.type === 'out' ? Math.min(shiftStart, hourBefore) : hourBefore;
+    const at = rival ? timeBetween(rival, event) : Math.min(shiftStart, hourBefore);
     return { type: OPPOSITE_TYPE[event.type], at };
   }
   if (adding === 'in') return { type: 'in', at: shiftStart };

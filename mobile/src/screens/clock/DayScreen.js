@@ -1,3 +1,4 @@
+import { clockDayQuery } from '@punchline/rules/schemas/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDay } from '../../api/clock.js';
@@ -25,11 +26,12 @@ export default function DayScreen({ route }) {
   const [isChoosing, setChoosing] = useState(false);
   const [target, setTarget] = useState(null);
   const day = query.data;
+  const isRealDate = clockDayQuery.safeParse({ date }).success;
   const isOwn = userId === user.id;
   const onCorrect = day?.hasBegun && !day.locked && (isAdmin || isOwn) ? setTarget : undefined;
   return (
     <Screen
-      title={day ? format.day(day.date, 'long') : t('common:tabs.Attendance')}
+      title={isRealDate ? format.day(date, 'long') : t('common:tabs.Attendance')}
       footer={
         onCorrect && (
           <Button
