@@ -1,7 +1,4 @@
-import { addDays } from '@punchline/rules/time';
-import { loadCalendar } from '../calendar/calendar.js';
-import { pairedDays } from '../clock/pairing.js';
-import { clearUnresolved, insertUnresolved, spansOfEvents } from './unresolvedQueries.js';
+import { clearUnresolved, insertUnresolved } from './unresolvedQueries.js';
 
 function unresolvedOn({ date, endsAt, sessions, flagged }) {
   const found = flagged.map(({ event, cause }) => ({ date, eventId: event.id, cause, dueAt: 0 }));
@@ -17,16 +14,4 @@ function unresolvedOn({ date, endsAt, sessions, flagged }) {
 export function noteUnresolved(db, userId, days) {
   clearUnresolved(db, userId, days[0].date, days.at(-1).date);
   for (const item of days.flatMap(unresolvedOn)) insertUnresolved(db, { userId, ...item });
-}
-
-/** Pairs people's days afresh from a date on, after a change to where days begin and end. */
-export function recheckDays({ db, clock }, { orgId, userIds, from }) {
-  const calendar = loadCalendar(db, orgId, clock());
-  const since = calendar.startOf(addDays(from, -2));
-  for (const { userId, firstAt, lastAt } of spansOfEvents(db, orgId, since)) {
-    if (userIds && !userIds.includes(userId)) continue;
-    const first = addDays(calendar.dateOf(userId, firstAt), -2);
-    const last = addDays(calendar.dateOf(userId, lastAt), 2);
-    noteUnresolved(db, userId, pairedDays(db, calendar, userId, first, last));
-  }
 }

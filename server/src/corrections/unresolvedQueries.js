@@ -27,12 +27,3 @@ export const unresolvedBefore = (db, { orgId, now, position: [date, eventId], co
 
 export const countUnresolved = (db, orgId, now) =>
   sql(db, `SELECT count(*) FROM ${DUE}`).pluck().get({ orgId, now });
-
-/** Each person's first and last event since an instant. Held ones may be centuries out. */
-export const spansOfEvents = (db, orgId, since) =>
-  sql(
-    db,
-    `SELECT userId, min(at) AS firstAt, max(at) AS lastAt
-     FROM users JOIN clockEvents ON userId = users.id
-     WHERE orgId = ? AND at >= ? AND voided = 0 AND held IS NULL GROUP BY users.id`,
-  ).all(orgId, since);

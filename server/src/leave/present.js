@@ -1,5 +1,6 @@
 import { countDays } from '@punchline/rules/leave/balance';
-import { toIso } from '@punchline/rules/time';
+import { monthOf, monthRange, toIso } from '@punchline/rules/time';
+import { remembering } from '../calendar/remembering.js';
 import { peopleInScope } from '../scope.js';
 import { describeFollowUps } from './followUps.js';
 import { balancesCharged, ledgerFor } from './ledger.js';
@@ -9,14 +10,11 @@ import { audienceOf } from './reviewers.js';
 const MOST_OTHERS_NAMED = 5;
 
 /** Who else is off on a request's working days, its own team first. */
-function othersOff(ledger, userIds, request, charges) {
+function othersOff(bookedIn, request, charges) {
   const dates = new Set(charges.map(({ date }) => date));
+  const booked = [...new Set([...dates].map(monthOf))].flatMap((month) => bookedIn(month));
   const people = new Map();
-  for (const { userId, name, teamId, date, status } of ledger.bookedWorkdays(
-    userIds,
-    request.start,
-    request.end,
-  )) {
+  for (const { userId, name, teamId, date, status } of booked) {
     if (userId === request.userId || !dates.has(date)) continue;
     const person = people.get(userId) ?? {
       userId,
@@ -41,11 +39,15 @@ function othersOff(ledger, userIds, request, charges) {
 export function presenterFor(context, actor, { brief } = {}) {
   const { db } = context;
   const ledger = ledgerFor(context, actor);
-  let scope;
+  // Requests wait in order of date, so those on one page share their months.
+  const bookedIn = remembering((month) => {
+    const { from, to } = monthRange(month);
+    return ledger.bookedWorkdays(peopleInScope(db, actor), from, to);
+  });
 
   const factsForReview = (request, charges, { inScope }) => ({
     balances: inScope.includes(actor.id) ? balancesCharged(ledger, request, charges) : [],
-    othersOff: othersOff(ledger, (scope ??= peopleInScope(db, actor)), request, charges),
+    othersOff: othersOff(bookedIn, request, charges),
     followUps: describeFollowUps(context, ledger.calendar, actor, request),
   });
 

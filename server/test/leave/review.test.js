@@ -145,6 +145,15 @@ test('a reviewer sees the balance and who else in their scope is off', async (t)
   assert.deepEqual(await othersFor(admin), [teammate, 'Otto Olsen 2027-03-10 2027-03-10 approved']);
 });
 
+test('who else is off follows a request across the end of a month', async (t) => {
+  const { employee, admin, outsider } = await companyFor(t);
+  await grantLeave(admin, outsider, '2027-03-29', '2027-04-09');
+  await askForLeave(employee, '2027-03-31', '2027-04-02');
+  const [{ othersOff }] = (await admin.get('/leave-approvals')).items;
+  const spans = othersOff.people.map(({ start, end }) => [start, end]);
+  assert.deepEqual(spans, [['2027-03-31', '2027-04-02']]);
+});
+
 test('the leave calendar holds the month’s working dates, by scope and team', async (t) => {
   const { employee, supervisor, admin, outsider, team } = await companyFor(t);
   await grantLeave(admin, employee, '2027-03-26', '2027-04-02');
