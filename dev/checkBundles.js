@@ -1,7 +1,9 @@
-// Exports the Android and iOS bundles, and fails if one holds anything from this folder.
+// Exports the Android and iOS bundles, and fails if one is too large or holds code from this folder.
 import { readFileSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { projectPath, runExpo } from './expo.js';
+
+const MAX_MEGABYTES = 6;
 
 const isFromDev = (source) => /^(\/|(\.\.\/)+)?dev\/|@punchline\/dev\//.test(source);
 
@@ -34,4 +36,6 @@ for (const platform of ['android', 'ios']) {
   console.log(
     `${platform}: ${(bytes / 1e6).toFixed(2)} MB from ${sources.length} modules, none from dev/`,
   );
+  if (bytes > MAX_MEGABYTES * 1e6)
+    throw new Error(`The ${platform} export is larger than ${MAX_MEGABYTES} MB`);
 }

@@ -7,6 +7,8 @@ import { connectLive } from './liveConnection.js';
 import { refreshQueries } from './queryClient.js';
 
 const GATHER_MS = 250;
+// Keeps a manager's phone well inside the server's rate limit while everyone is clocking in.
+const REST_MS = 2000;
 
 /** Turns live frames into refetches. A burst of frames is gathered into one. */
 export function useLiveUpdates() {
@@ -20,9 +22,9 @@ export function useLiveUpdates() {
     let timer = null;
 
     function refreshGathered() {
+      timer = events.size > 0 ? setTimeout(refreshGathered, REST_MS) : null;
       refreshQueries(queryClient, [...events]);
       events.clear();
-      timer = null;
     }
 
     const live = connectLive({

@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Coverable from '../components/ui/Coverable.js';
 import CrashScreen from '../components/ui/CrashScreen.js';
 import ToastHost from '../components/ui/ToastHost.js';
 import NavigationProvider from '../navigation/NavigationProvider.js';
@@ -28,7 +29,9 @@ export default function Providers({ services, serverUrl, children }) {
                       <NavigationProvider>
                         <AlertsProvider>
                           <ConfirmProvider>
-                            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                            <BottomSheetModalProvider>
+                              <Coverable grow>{children}</Coverable>
+                            </BottomSheetModalProvider>
                           </ConfirmProvider>
                         </AlertsProvider>
                       </NavigationProvider>

@@ -1,11 +1,12 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef } from 'react';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../constants/theme.js';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
 import { useServices } from '../../store/ServicesContext.js';
+import Coverable, { CoverContext } from './Coverable.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
 import Text from './Text.js';
@@ -26,6 +27,7 @@ export default function Sheet({ title, tall, hasEdits, onClose, children }) {
   const confirmDiscard = useConfirmDiscard();
   const { t } = useTranslation();
   const { onBackButton } = useServices();
+  const cover = use(CoverContext);
   const modal = useRef(null);
   const latestClose = useRef(null);
 
@@ -40,9 +42,15 @@ export default function Sheet({ title, tall, hasEdits, onClose, children }) {
   const close = useCallback(() => latestClose.current?.(), []);
 
   useEffect(() => {
-    modal.current.present();
-    return onBackButton(close);
-  }, [close, onBackButton]);
+    const sheet = modal.current;
+    // A sheet makes room only for the keyboard of its own fields.
+    Keyboard.dismiss();
+    sheet.present();
+    // Merely unmounted, a sheet that has not begun to slide in would stay open for good.
+    return () => sheet.dismiss();
+  }, []);
+  useEffect(() => onBackButton(close), [close, onBackButton]);
+  useEffect(() => cover(), [cover]);
 
   const renderBackdrop = useCallback(
     ({ style }) => (
@@ -70,7 +78,8 @@ export default function Sheet({ title, tall, hasEdits, onClose, children }) {
       onDismiss={close}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <Coverable
+          onAccessibilityEscape={close}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -84,7 +93,7 @@ export default function Sheet({ title, tall, hasEdits, onClose, children }) {
             <IconButton icon="close" label={t('actions.close')} onPress={close} />
           </Row>
           <InSheetContext value>{children}</InSheetContext>
-        </View>
+        </Coverable>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
