@@ -29,7 +29,7 @@ test("Home counts what is slipping, and a leaver's leads are reassigned together
   for (const name of ['Ana Ruiz', 'Bo Lind']) await leadRow(page, name).click();
   await tap(page, 'Reassign');
   await page.getByRole('radio', { name: 'Eve Evans' }).click();
-  await expect(text(page, 'Nothing is slipping')).toBeVisible();
+  await expect(text(page, 'None of these left')).toBeVisible();
   await expect(reason(page, 'Owner has left · 0')).toBeChecked();
   expect(await leadsOf(employee)).toHaveLength(2);
 });

@@ -73,7 +73,12 @@ test("a Supervisor's import reaches its owner as one notification, which opens t
   const page = await openApp(company.supervisor, { path: '/leads' });
   await tap(page, 'Import and export');
   await tap(page.getByRole('dialog'), 'Import leads');
-  await chooseFile(page, 'Name\nAnn Lee\nBo Yang\n');
+  await chooseFile(page, 'Ann Lee\nBo Yang\n');
+  const namesColumn = page.getByRole('radio', { name: 'Column 1 (Ann Lee)' });
+  await expect(namesColumn).toBeVisible();
+  await expect(tile(page, 'Invalid: 2')).toHaveCount(0);
+  await namesColumn.click();
+  await expect(tile(page, 'New: 2')).toBeVisible();
   await choose(page, 'Leads with no owner go to', 'Eve Evans');
   await tap(page, 'Import 2 leads');
 

@@ -18,6 +18,9 @@ import {
 import { markKnownLeads, scanFile } from './scan.js';
 import { loadFile } from './storedFile.js';
 
+// A clock-in may have to wait for one chunk. Smaller ones would slow the import with their commits.
+const CHUNK_ROWS = 50;
+
 /** Statuses and people can change while a long import runs. Their rows then take the defaults. */
 function placeLeads(db, record, importer, leads) {
   const statuses = statusesOf(db, record.orgId);
@@ -79,6 +82,7 @@ export async function storeRemainingRows(context, id) {
     const job = {
       bytes: await loadFile(context, id),
       mapping: findDraft(db, id).mapping,
+      chunkRows: CHUNK_ROWS,
       skip: record.created + record.duplicates + record.invalid,
     };
     await scanFile(context, findUser(db, record.userId), job, (rows) =>

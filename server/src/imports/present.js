@@ -1,8 +1,9 @@
 import { toIso } from '@punchline/rules/time';
+import { storedText } from '../storedText.js';
 import { findDraft } from './queries.js';
 
 function describeCause({ field, key, params, quote }, t) {
-  const message = t(key, params);
+  const message = storedText(t, key, params);
   if (!field) return message;
   const label = t(`imports:fields.${field}`);
   return quote ? `${label} “${quote}”: ${message}` : `${label}: ${message}`;

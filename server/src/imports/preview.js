@@ -1,5 +1,6 @@
 import { markKnownLeads, scanFile } from './scan.js';
 
+const CHUNK_ROWS = 200;
 const MOST_SHOWN = { new: 3, duplicate: 20, invalid: 20 };
 
 const sampleOf = ({ lead: { name, company, phone, email, value } }) => ({
@@ -15,7 +16,8 @@ const refusalOf = ({ line, name, causes }) => ({ line, name, causes });
 export async function buildPreview(context, importer, bytes, mapping) {
   const counts = { new: 0, duplicate: 0, invalid: 0 };
   const shown = { new: [], duplicate: [], invalid: [] };
-  const layout = await scanFile(context, importer, { bytes, mapping }, (rows) => {
+  const job = { bytes, mapping, chunkRows: CHUNK_ROWS };
+  const layout = await scanFile(context, importer, job, (rows) => {
     for (const row of markKnownLeads(context.db, importer, rows)) {
       if (counts[row.verdict]++ < MOST_SHOWN[row.verdict]) shown[row.verdict].push(row);
     }

@@ -13,6 +13,9 @@ const STORED = `leads.name, company, phone, email, source, valueMilli, statusId,
 
 const byId = (records, valueOf) => new Map(records.map((record) => [record.id, valueOf(record)]));
 
+/** The importer takes one apostrophe off what looks like a formula, so a typed one gets another. */
+const keepApostrophe = (cell) => (/^'+[=+\-@＝＋－＠]/.test(cell) ? `'${cell}` : cell);
+
 /** How each column is filled. The importer knows every one of their headings. */
 function columnsFor({ statuses, people }, format, t) {
   const sources = new Map(LEAD_SOURCES.map((source) => [source, t(`leads:sources.${source}`)]));
@@ -48,10 +51,11 @@ export default {
     const t = translatorFor(language);
     const columns = columnsFor(result, format, t);
     const cells = Object.values(columns);
+    const written = format === 'csv' ? keepApostrophe : (cell) => cell;
     // Oldest first, so that importing the file rebuilds the list in the same order.
     const rows = [
       Object.keys(columns).map((field) => t(`imports:fields.${field}`)),
-      ...result.leads.reverse().map((lead) => cells.map((cellOf) => cellOf(lead))),
+      ...result.leads.reverse().map((lead) => cells.map((cellOf) => written(cellOf(lead)))),
     ];
     return toSpreadsheet(format, [{ name: t('imports:sheetName'), rows }]);
   },

@@ -1,4 +1,5 @@
 // Reads what our page, or a form on the business's own site, has posted.
+import { enquirySchema } from '@punchline/rules/schemas/leadForms';
 import express from 'express';
 import { ApiError } from '../http/errors.js';
 
@@ -6,6 +7,7 @@ import { ApiError } from '../http/errors.js';
 export const TRAP = 'leave_blank';
 export const OWN_PAGE = '_page';
 
+const LEAD_FIELDS = Object.keys(enquirySchema.shape);
 const SITE_MACHINERY = /^_|captcha|turnstile|csrf|token$|nonce/i;
 const LIMIT = '1mb';
 
@@ -25,7 +27,8 @@ async function answersIn({ body = {}, headers }) {
     ? await new Response(body, { headers: { 'Content-Type': headers['content-type'] } }).formData()
     : Object.entries(body);
   const answers = new Map();
-  for (const [field, value] of entries) {
+  for (const [label, value] of entries) {
+    const field = LEAD_FIELDS.find((known) => known === label.toLowerCase()) ?? label;
     const text = toText(value);
     if (text) answers.set(field, answers.has(field) ? `${answers.get(field)}, ${text}` : text);
   }

@@ -12,6 +12,7 @@ const AWKWARD_LEADS = [
   { name: 'Total', value: 1250, source: 'walk_in' },
   { name: 'Name', company: '="x"', notes: 'Said "maybe",\r\nthen; left\ttwice' },
   { name: 'रीमा', company: 'N/A', phone: '0012345678', email: "o'neil+shop@example.com", value: 0 },
+  { name: "'=x", company: '-', notes: "''+1" },
   { name: "'t Hoekje", company: '007', source: 'referral', value: 99999999.999 },
 ];
 

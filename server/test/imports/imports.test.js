@@ -3,6 +3,7 @@ import test from 'node:test';
 import { foundCompany } from '@punchline/dev/testing/company.js';
 import { importFile, settledImport, uploadFile } from '@punchline/dev/testing/imports.js';
 import { companyFor } from '@punchline/dev/testing/serverTest.js';
+import writeWorkbook from 'write-excel-file/node';
 import { countsOf, fixture, importCounts, leadsOf } from './support.js';
 
 const namesOf = async (person) => (await leadsOf(person)).map((lead) => lead.name);
@@ -167,4 +168,23 @@ test('a preview left for a day is dropped with its file', async (t) => {
   const recent = await uploadFile(admin, 'Name\nBo\n');
   assert.equal((await admin.send('GET', `/lead-imports/${old.id}`)).status, 404);
   assert.deepEqual(db.prepare('SELECT importId FROM leadImportParts').pluck().all(), [recent.id]);
+});
+
+test('each preview is of its own file, sheet and headings, whatever was read before', async (t) => {
+  const { admin } = await companyFor(t);
+  const shown = ({ preview }) => preview.rows.new.map((lead) => lead.name);
+  const change = async ({ id }, mapping) =>
+    shown(await admin.patch(`/lead-imports/${id}`, mapping));
+  const workbook = await writeWorkbook([
+    { sheet: 'North', data: [['Name'], ['Ann']] },
+    { sheet: 'South', data: [['Name'], ['Bo']] },
+  ]).toBuffer();
+  const sheets = await uploadFile(admin, workbook);
+  assert.deepEqual(await change(sheets, { sheet: 'South' }), ['Bo']);
+  assert.deepEqual(shown(await uploadFile(admin, workbook)), ['Ann']);
+
+  const list = await uploadFile(admin, 'Who\nCy\n');
+  await uploadFile(admin, 'Who\nDee\n');
+  assert.deepEqual(await change(list, { columns: { 0: 'name' } }), ['Who', 'Cy']);
+  assert.deepEqual(await change(list, { hasHeadings: true }), ['Cy']);
 });

@@ -24,12 +24,24 @@ test('two equally likely columns for the value are asked about', async () => {
 });
 
 test('leads that resemble a footer are kept, and repeated headings are not', async () => {
-  const file = 'Name,Phone\nTotal Fitness,\nName,Phone\nPrinted Tees,\n\nAnn Lee\n';
-  assert.deepEqual(await namesIn(file), ['Total Fitness', 'Printed Tees', 'Ann Lee']);
+  const file =
+    'Name,Phone\nTotal Fitness,\nName,Phone\nPrinted Tees,\nPage 1 of 2,\nPage 3 Media,\n\nAnn Lee\n';
+  assert.deepEqual(await namesIn(file), [
+    'Total Fitness',
+    'Printed Tees',
+    'Page 3 Media',
+    'Ann Lee',
+  ]);
 });
 
 test('a total is skipped in any column, and so is a ruled line', async () => {
   assert.deepEqual(await namesIn('Value,Name\n-----,----\n40,Ann\nUSD 40,TOTAL\n'), ['Ann']);
+});
+
+test('the unused rows of a numbered list count as empty', async () => {
+  const { leads, refused, skipped } = await read('S.No,Party Name\n1,Raj\n2,\n3,\n');
+  assert.deepEqual([leads, refused, skipped], [[{ name: 'Raj', notes: 'S.No: 1' }], [], []]);
+  assert.deepEqual(await namesIn('Company,Phone\n1664,\n'), ['1664']);
 });
 
 test('a single column may hold commas', async () => {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { importFile } from '@punchline/dev/testing/imports.js';
+import { readTable } from '../../src/imports/file/readTable.js';
 import { readImport } from '../../src/imports/rows/readImport.js';
 
 export const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url), 'utf8');
@@ -37,7 +38,8 @@ const withoutUsualValues = (lead) =>
 
 /** Reads a file with no server. Its `leads` hold only the fields that the file set. */
 export async function read(content, mapping = {}) {
-  const reading = await readImport({ ...SURROUNDINGS, bytes: Buffer.from(content), mapping });
+  const table = await readTable(Buffer.from(content), mapping);
+  const reading = readImport(table, { ...SURROUNDINGS, mapping });
   const rows = [...reading.rows];
   return {
     ...reading.layout(),

@@ -59,13 +59,22 @@ test('phones and emails lose only what is around them', async () => {
     '3125550140 3125550141': '3125550140',
     'Cell: 312 555 0140': '312 555 0140',
     'N/A': undefined,
+    'No phone': undefined,
+    0: undefined,
   });
   await assertReads('Email', 'email', {
     'o’neil@example.com': "o'neil@example.com",
+    'not given': undefined,
+    'Sin correo': undefined,
     'mailto:ann@example.com': 'ann@example.com',
     'Lee, Ann <ann@example.com>': 'ann@example.com',
     'ann@example.com;al@example.org': 'ann@example.com',
   });
+});
+
+test('a dash or N/A is no name, but Nan is', async () => {
+  const { leads } = await read('Name,Company\nN/A,Acme\nBo,-\nNan,n/a\n');
+  assert.deepEqual(leads, [{ name: 'Acme', company: 'Acme' }, { name: 'Bo' }, { name: 'Nan' }]);
 });
 
 test('statuses and sources are matched however they are typed', async () => {

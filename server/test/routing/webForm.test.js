@@ -80,7 +80,7 @@ test("the business's own form may post in any usual way, and its other answers a
   const { status, headers } = await send(multipart);
   assert.equal(status, 200);
   assert.equal(headers.get('Access-Control-Allow-Origin'), '*');
-  await guest.post(`/f/${form.key}`, { name: 'Yan Ito', phone: 2025550143, ownerId: outsider.id });
+  await guest.post(`/f/${form.key}`, { Name: 'Yan Ito', PHONE: 2025550143, ownerId: outsider.id });
 
   const [yan, ram] = await leads();
   assert.deepEqual(

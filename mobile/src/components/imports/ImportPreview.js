@@ -22,8 +22,11 @@ export default function ImportPreview({ record }) {
   const statuses = (useStatuses().data ?? []).map(toOption);
   const people = (usePeople().data ?? []).filter((person) => person.active).map(toOption);
   const isUnclear = preview.questions.some((question) => question.answer === null);
+  // Until the names are found every row would count as invalid, which would only alarm.
+  const hasNames = !preview.questions.some((question) => question.field === 'name');
   const count = preview.counts.new;
   const readyLabel = count > 0 ? t('commit', { count }) : t('finishEmpty');
+  const idleLabel = isUnclear ? t('answerFirst') : readyLabel;
 
   return (
     <Screen
@@ -31,14 +34,14 @@ export default function ImportPreview({ record }) {
       refreshable={false}
       footer={
         <Button
-          label={isUnclear ? t('answerFirst') : readyLabel}
+          label={isChanging ? t('checking') : idleLabel}
           disabled={isUnclear}
           busy={isChanging || commit.isPending}
           onPress={() => commit.mutate()}
         />
       }
     >
-      <ImportSummaryCard record={record} counts={preview.counts}>
+      <ImportSummaryCard record={record} counts={hasNames && preview.counts}>
         {preview.sheets.length > 1 && (
           <SelectField
             label={t('sheet')}
@@ -58,7 +61,7 @@ export default function ImportPreview({ record }) {
         />
       ))}
       <FirstLeadsCard leads={preview.rows.new} />
-      <LeftOutCard preview={preview} />
+      {hasNames && <LeftOutCard preview={preview} />}
       <ColumnsCard preview={preview} onChange={change} />
       <UnknownWordsCard
         title={t('unknownStatuses')}

@@ -26,16 +26,18 @@ export default function ImportSummaryCard({ record, counts, children }) {
           </Text>
         </Stack>
       </Row>
-      <Row wrap align="stretch">
-        {Object.entries(counts).map(([name, count]) => (
-          <StatTile
-            key={name}
-            label={t(`counts.${name}`)}
-            value={format.number(count)}
-            tone={count > 0 ? TONES[name] : 'neutral'}
-          />
-        ))}
-      </Row>
+      {counts && (
+        <Row wrap align="stretch">
+          {Object.entries(counts).map(([name, count]) => (
+            <StatTile
+              key={name}
+              label={t(`counts.${name}`)}
+              value={format.number(count)}
+              tone={count > 0 ? TONES[name] : 'neutral'}
+            />
+          ))}
+        </Row>
+      )}
       {children}
     </Card>
   );

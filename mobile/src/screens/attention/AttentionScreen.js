@@ -23,7 +23,7 @@ export default function AttentionScreen() {
         <EmptyState
           icon="checkmark-done-outline"
           tone="success"
-          title={t('empty.title')}
+          title={t(attention === 'any' ? 'empty.title' : 'empty.noneOfThese')}
           message={t('empty.message')}
         />
       }

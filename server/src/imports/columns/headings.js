@@ -5,7 +5,7 @@ const LONGEST_HEADING = 80;
 // Each field's headings, surest first, without case, accents, digits or punctuation.
 const HEADINGS = {
   name: [
-    '(full|contact|person|lead|customer|client|prospect) name|contact person|nombre (completo|y apellidos?|del? (contacto|cliente))|persona de contacto|पूरा नाम|ग्राहक का नाम',
+    '(full|contact|person|lead|customer|client|prospect|party) name|contact person|nombre (completo|y apellidos?|del? (contacto|cliente))|persona de contacto|पूरा नाम|ग्राहक का नाम',
     '(your |display )?names?|name of (the )?(customer|client|contact)|nombres?|नाम|nom|nome',
     'contact|person|customer|client|lead|prospect|contacto|cliente|prospecto|ग्राहक|संपर्क',
   ],

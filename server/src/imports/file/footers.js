@@ -9,7 +9,7 @@ const SMALL_PRINT = new RegExp(
     '^(?:report )?(?:generated|exported|printed|downloaded|generado|exportado)(?::| \\d| (?:on|at|by|from|el|por)\\b)',
     '^(?:copyright [(©\\d]|©|confidential(?:$| information)|end of (?:report|file|list)|# )',
     '^(?:source|notes?|fuente|nota): ',
-    '^(?:page|pagina) \\d',
+    '^(?:page|pagina) \\d+(?:$| ?(?:of|de|/) ?\\d)',
     '^\\(?[\\d,.]+ (?:rows?|records?|leads|registros|filas)\\b',
   ].join('|'),
 );

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS } from '@punchline/rules/schemas/imports';
 import { ApiError, ruleBroken } from '../../http/errors.js';
-import { filledTexts, hasContact, textOf } from './cells.js';
+import { meaningOf } from '../columns/headings.js';
+import { filledTexts, hasContact, isFilled, textOf } from './cells.js';
 import { footerOf, isRemark } from './footers.js';
 import { headingScore, highest, knownHeadingRow } from './headingRow.js';
 import { MARGIN_ROWS, tooLarge } from './limits.js';
@@ -29,6 +30,17 @@ function unknownHeadingRow(rows, hasHeadings) {
   return (hasHeadings ?? (row && !hasContact(row))) ? (row ?? rows[0]) : undefined;
 }
 
+/** A row of a numbered list that nobody has filled in yet. */
+function isUnused(row, headingRow) {
+  const [first, ...others] = row.cells;
+  return (
+    headingRow &&
+    /^\d{1,5}$/.test(textOf(first)) &&
+    !isFilled({ cells: others }) &&
+    !meaningOf(textOf(headingRow.cells[0]))
+  );
+}
+
 function leadRows(rows, headingRow) {
   const below = rows.slice(rows.indexOf(headingRow) + 1);
   const footer = footerOf(below);
@@ -46,7 +58,8 @@ export async function readTable(bytes, mapping) {
 
   const known = knownHeadingRow(sheet.rows);
   const headingRow = known ?? unknownHeadingRow(sheet.rows, mapping.hasHeadings);
-  const rows = leadRows(sheet.rows, headingRow);
+  const used = sheet.rows.filter((row) => !isUnused(row, known));
+  const rows = leadRows(used, headingRow);
   const width =
     headingRow?.cells.length ?? rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
   if (rows.length === 0 && sheets.length === 1) throw ruleBroken('imports:errors.empty');
@@ -61,6 +74,6 @@ export async function readTable(bytes, mapping) {
     headingsKnown: Boolean(known),
     headings: Array.from({ length: width }, (_, index) => textOf(headingRow?.cells[index])),
     rows,
-    skipped: sheet.rows.filter((row) => !kept.has(row)),
+    skipped: used.filter((row) => !kept.has(row)),
   };
 }

@@ -12,7 +12,7 @@ const OPENING_CHARACTERS = 100_000;
 const MOST_ROWS = IMPORT_LIMITS.rows + 2 * MARGIN_ROWS;
 
 /** Undoes what programs add so that a spreadsheet leaves a cell alone: '+44… and ="0123". */
-const unguarded = (cell) => cell.replace(/^(?:=| +)"([^"]*)"\s*$|^'(?=[=+\-@＝＋－＠])/, '$1');
+const unguarded = (cell) => cell.replace(/^(?:=| +)"([^"]*)"\s*$|^'(?='*[=+\-@＝＋－＠])/, '$1');
 
 /** The separator that reveals the most headings, or else the one that splits most rows alike. */
 function separatorOf(text) {

@@ -6,15 +6,17 @@ import { contactsIn, isRounded } from '../values/contacts.js';
 import { readDate } from '../values/dates.js';
 import { kindOf, sourceOf } from '../values/words.js';
 
+// Narrower than a placeholder, since Nan and Nil are people.
+const NO_NAME = /^(?:\p{P}+|#?n\/a)$/iu;
+
 const oneLine = (cell) => cell?.text.replace(/[\r\n\t\u00a0]+/g, ' ');
 const meaningful = (row, field) => row.all(field).filter((cell) => !isPlaceholder(cell.text));
 
-function readNames(row) {
-  const parts = ['firstName', 'middleName', 'lastName']
-    .flatMap(row.all)
-    .filter((cell) => /[\p{L}\p{N}]/u.test(cell.text));
-  const company = oneLine(row.first('company'));
-  const name = oneLine(row.first('name')) || parts.map(oneLine).join(' ') || company;
+function readNames(row, { isOwnExport }) {
+  const named = (field) => row.all(field).filter(({ text }) => isOwnExport || !NO_NAME.test(text));
+  const parts = ['firstName', 'middleName', 'lastName'].flatMap(named);
+  const company = oneLine(named('company')[0]);
+  const name = oneLine(named('name')[0]) || parts.map(oneLine).join(' ') || company;
   const subject = row.first('subject');
   if (name && subject) row.keep(subject);
   return { name: name ?? oneLine(subject), company };
@@ -59,22 +61,22 @@ function readValue(row, { decimalMark, currencySigns }) {
   return { value };
 }
 
-function readOwner(row, { owners, ownerId, keepsUnknownWords }) {
+function readOwner(row, { owners, ownerId, isOwnExport }) {
   const [cell] = meaningful(row, 'owner');
   if (!cell) return { ownerId };
   const { id, isFallback } = owners.match(cell.text, ownerId);
-  if (isFallback && keepsUnknownWords) row.keep(cell);
+  if (isFallback && !isOwnExport) row.keep(cell);
   return { ownerId: id };
 }
 
-function statusOf(row, { statuses, statusNames, keepsUnknownWords }) {
+function statusOf(row, { statuses, statusNames, isOwnExport }) {
   const [cell] = meaningful(row, 'status');
   const kind = kindOf((row.first('outcome') ?? cell)?.text ?? '');
   const firstOf = (wanted) => statuses.find((status) => status.kind === wanted);
   const fallback = firstOf(kind) ?? firstOf('open');
   if (!cell) return fallback;
   const { id, isFallback } = statusNames.match(cell.text, fallback.id);
-  if (isFallback && fallback.kind !== kind && keepsUnknownWords) row.keep(cell);
+  if (isFallback && fallback.kind !== kind && !isOwnExport) row.keep(cell);
   return statuses.find((status) => status.id === id);
 }
 

@@ -1,7 +1,6 @@
 import { searchTextOf } from '@punchline/rules/leadSearch';
 import { columnQuestions, mapColumns } from '../columns/mapColumns.js';
 import { filledTexts, textOf } from '../file/cells.js';
-import { readTable } from '../file/readTable.js';
 import { signsOf } from '../values/amounts.js';
 import { settleConventions } from '../values/conventions.js';
 import { createMatcher } from '../values/words.js';
@@ -42,11 +41,10 @@ function* judgeRows(rows, readRow, country) {
 }
 
 /**
- * Reads a file with the user's `mapping` over the guessed one. `rows` yields each row with its
+ * Reads a table with the user's `mapping` over the guessed one. `rows` yields each row with its
  * `verdict`, as far as the file alone can tell. `layout()` is complete once they are all read.
  */
-export async function readImport({ bytes, mapping, organisation, statuses, people, userId, now }) {
-  const table = await readTable(Buffer.from(bytes), mapping);
+export function readImport(table, { mapping, organisation, statuses, people, userId, now }) {
   const columns = mapColumns(table, mapping.columns);
   const { questions, ...conventions } = settleConventions(columns, table.rows, mapping);
   const ownerId = mapping.ownerId ?? userId;
@@ -69,8 +67,8 @@ export async function readImport({ bytes, mapping, organisation, statuses, peopl
     now,
     timeZone: organisation.timeZone,
     currencySigns: signsOf(organisation.currency),
-    // Only our own export has this column, and its notes must come back unchanged.
-    keepsUnknownWords: !columns.some(({ field }) => field === 'outcome'),
+    // Only our own export has this column, and its text must come back unchanged.
+    isOwnExport: columns.some(({ field }) => field === 'outcome'),
   });
   return {
     rows: judgeRows(table.rows, readRow, organisation.country),

@@ -7,6 +7,8 @@ const BETWEEN_VALUES =
 const PHONE_PREFIX = /^(?:'|(?:p|tel):)/i;
 const PHONE_LABEL = /^\p{L}+[.:] ?| ?\(\p{L}+\)$| (?:mobile|cell|home|work|office)$/giu;
 const EXTENSION = / ?(?:x|ext\.?|extension|#) ?\d{1,6}$/i;
+const NO_CONTACT =
+  /^(?:0+|no|(?:no|sin) (?:e-?mail|mail|phone|mobile|number|tiene|correo|tel[eé]fono)|not (?:available|given|known|provided)|नहीं)$/i;
 
 /** What a spreadsheet makes of a long number. Its last digits are gone. */
 export const isRounded = (text) => /^\d(?:[.,]\d+)?e\+?\d+$/i.test(text);
@@ -34,6 +36,7 @@ function phoneIn(part) {
  */
 export function contactsIn(text, field) {
   const plain = plainText(text);
+  if (NO_CONTACT.test(plain)) return [];
   const isOneValue = isRounded(plain) || plain.length > LONGEST_CELL;
   const parts = (isOneValue ? [plain] : plain.split(BETWEEN_VALUES))
     .map((part) => part.trim())
