@@ -3,6 +3,13 @@ import { z } from 'zod';
 
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 const webAddress = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+const proxyAddress = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
 
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -11,7 +18,12 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('Punchline <punchline@localhost>'),
   PUBLIC_URL: webAddress.optional(),
-  TRUST_PROXY: z.union([z.coerce.number().int().min(0), commaList]).default(0),
+  TRUST_PROXY: z
+    .union(
+      [z.coerce.number().int().min(0), commaList.pipe(z.array(proxyAddress))],
+      'Give the number of proxies, or their addresses, such as loopback',
+    )
+    .default(0),
   ALLOWED_ORIGINS: commaList.pipe(z.array(webAddress)).default([]),
   SIGNUP: z.enum(['first', 'open']).default('first'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(600),

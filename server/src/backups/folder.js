@@ -7,7 +7,7 @@ import { DAY, toIso } from '@punchline/rules/time';
 import { StartupError } from '../settings.js';
 
 const KEPT_FOR = 30 * DAY;
-const NAME = /^punchline-(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)Z\.db(\.partial)?$/;
+const NAME = /^punchline-(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)Z[\w-]*\.db(\.partial)?$/;
 
 export const fileStamp = (instant) => `${toIso(instant).slice(0, 19).replaceAll(':', '-')}Z`;
 
@@ -23,8 +23,8 @@ function backupsIn(folder) {
     }));
 }
 
-export const lastBackupAt = ({ backupDir }) =>
-  backupsIn(backupDir).findLast(({ isWhole }) => isWhole)?.at ?? null;
+export const lastBackup = ({ backupDir }) =>
+  backupsIn(backupDir).findLast(({ isWhole }) => isWhole);
 
 async function writeChecked(source, file) {
   const target = `${file}.partial`;
@@ -41,13 +41,19 @@ async function writeChecked(source, file) {
   }
 }
 
-/** Writes and checks a backup, and only then clears old ones. Gives its path. */
-export async function backUp({ databasePath, backupDir }, now) {
-  const file = path.join(backupDir, `punchline-${fileStamp(now)}.db`);
+/**
+ * Writes and checks a backup, and only then clears old ones. Gives its path.
+ * One backup is kept for each `occasion`, so that retrying an upgrade cannot fill the disk.
+ */
+export async function backUp({ databasePath, backupDir }, now, occasion) {
+  const ending = occasion ? `-${occasion}.db` : '.db';
+  const file = path.join(backupDir, `punchline-${fileStamp(now)}${ending}`);
   await writeChecked(databasePath, file).catch((error) => {
     throw new StartupError(`Cannot back up ${databasePath} to ${backupDir}: ${error.message}`);
   });
-  for (const old of backupsIn(backupDir).filter(({ at }) => at < now - KEPT_FOR))
-    await rm(old.file);
+  for (const other of backupsIn(backupDir)) {
+    const isEarlierTry = occasion && other.file !== file && other.file.endsWith(ending);
+    if (isEarlierTry || other.at < now - KEPT_FOR) await rm(other.file);
+  }
   return file;
 }

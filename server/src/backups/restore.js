@@ -1,4 +1,4 @@
-import { existsSync, mkdtempSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { claimDatabase } from '../db/claim.js';
 import { inspectFile, requireWholeDatabase } from '../db/inspect.js';
@@ -17,8 +17,8 @@ function setAside(databasePath, now) {
 export function restore({ databasePath }, backupFile, now) {
   requireWholeDatabase(backupFile);
   const release = claimDatabase(databasePath);
+  const incoming = `${databasePath}.incoming`;
   try {
-    const incoming = `${databasePath}.incoming`;
     writeFileSync(incoming, '', { mode: 0o600 });
     // Unlike a file copy, this includes any writes that are still in a log beside the file.
     inspectFile(backupFile, (db) => db.prepare('VACUUM INTO ?').run(incoming));
@@ -26,6 +26,7 @@ export function restore({ databasePath }, backupFile, now) {
     renameSync(incoming, databasePath);
     return keptIn;
   } finally {
+    rmSync(incoming, { force: true });
     release();
   }
 }

@@ -1,10 +1,13 @@
 import { DAY, HOUR, toIso } from '@punchline/rules/time';
+import { freeReserve } from '../db/reserve.js';
 import { sql } from '../db/sql.js';
 import { publish } from '../notifications/publish.js';
-import { backUp, lastBackupAt } from './folder.js';
+import { backUp, lastBackup } from './folder.js';
 
 // The check is hourly, so this keeps the gap between two backups within a day.
 const DUE_AFTER = DAY - HOUR;
+
+const lastBackupAt = (settings) => lastBackup(settings)?.at ?? null;
 
 export function readBackupStatus({ settings, clock }) {
   const at = lastBackupAt(settings);
@@ -31,6 +34,7 @@ export async function backUpIfDue(context) {
     if (clock() - lastBackupAt(settings) >= DUE_AFTER) await backUp(settings, clock());
   } catch (error) {
     context.log.error(error.message);
+    freeReserve(settings);
     tellAdmins(context);
   }
 }

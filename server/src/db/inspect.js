@@ -1,3 +1,4 @@
+import { accessSync, constants } from 'node:fs';
 import Database from 'better-sqlite3';
 import { StartupError } from '../settings.js';
 import { migrations, versionOf } from './migrate.js';
@@ -6,6 +7,8 @@ import { migrations, versionOf } from './migrate.js';
 export function inspectFile(file, read) {
   let db;
   try {
+    // SQLite would not say that permission is what it lacks.
+    accessSync(file, constants.R_OK);
     db = new Database(file, { readonly: true });
     if (versionOf(db) > migrations.at(-1).version)
       throw new Error('it was made by a newer release of Punchline');

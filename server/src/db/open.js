@@ -8,7 +8,9 @@ import { migrate, migrations, versionOf } from './migrate.js';
 export async function openDatabase(settings, available = migrations) {
   const { databasePath } = settings;
   const version = existsSync(databasePath) ? inspectFile(databasePath, versionOf) : 0;
-  if (version > 0 && version < available.at(-1).version) await backUp(settings, Date.now());
+  const latest = available.at(-1).version;
+  if (version > 0 && version < latest)
+    await backUp(settings, Date.now(), `before-upgrade-${latest}`);
 
   const db = new Database(databasePath);
   db.pragma('journal_mode = WAL');

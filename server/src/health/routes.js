@@ -1,12 +1,16 @@
+import { isDiskFull } from '../db/reserve.js';
 import { sql } from '../db/sql.js';
 import { ApiError } from '../http/errors.js';
+
+const noStorage = () => new ApiError(503, 'common:errors.no_storage');
 
 function checkHealth(db) {
   try {
     sql(db, 'SELECT 1 FROM organisations LIMIT 1').get();
   } catch {
-    throw new ApiError(503, 'common:errors.no_storage');
+    throw noStorage();
   }
+  if (isDiskFull(db)) throw noStorage();
   return { service: 'punchline', status: 'ok' };
 }
 

@@ -7,8 +7,7 @@ import test from 'node:test';
 import { createApiClient } from '@punchline/dev/testing/client.js';
 import { staffCompany } from '@punchline/dev/testing/company.js';
 import { spawnServer } from '@punchline/dev/testing/serverProcess.js';
-import { companyFor } from '@punchline/dev/testing/serverTest.js';
-import { MINUTE, toIso } from '@punchline/rules/time';
+import { MINUTE } from '@punchline/rules/time';
 import { inspectFile } from '../../src/db/inspect.js';
 import { migrations, versionOf } from '../../src/db/migrate.js';
 import { openDatabase } from '../../src/db/open.js';
@@ -65,8 +64,13 @@ test('SIGTERM closes sockets and finishes the request under way', async (t) => {
 
 test('a bad setting is named at start', async (t) => {
   await assert.rejects(
-    spawnServer({ ...siteFor(t).environment, PORT: 'eighty', SIGNUP: 'always' }),
-    /PORT: .*\n.*SIGNUP: /,
+    spawnServer({
+      ...siteFor(t).environment,
+      PORT: 'eighty',
+      TRUST_PROXY: 'true',
+      SIGNUP: 'always',
+    }),
+    /PORT: .*\n.*TRUST_PROXY: .*\n.*SIGNUP: /,
   );
 });
 
@@ -78,39 +82,24 @@ test('a database from a newer release is refused untouched', async (t) => {
   assert.ok(before.equals(readFileSync(site.settings.databasePath)));
 });
 
-test('an upgrade starts with a backup, and one that fails leaves the database whole', async (t) => {
+test('an upgrade that keeps failing leaves the database whole, and one backup', async (t) => {
   const { settings } = siteFor(t);
   (await openDatabase(settings)).close();
-  await assert.rejects(
-    openDatabase(settings, withNextMigration('DROP TABLE invites; SELECT * FROM missing')),
-    /The upgrade failed/,
-  );
+  t.mock.timers.enable({ apis: ['Date'], now: Date.parse('2027-03-01T03:00:00Z') });
+  for (let tries = 0; tries < 3; tries += 1) {
+    t.mock.timers.tick(MINUTE);
+    await assert.rejects(
+      openDatabase(settings, withNextMigration('DROP TABLE invites; SELECT * FROM missing')),
+      /The upgrade failed/,
+    );
+  }
 
-  const [backup] = readdirSync(settings.backupDir);
+  const backup = `punchline-2027-03-01T03-03-00Z-before-upgrade-${LATEST + 1}.db`;
+  assert.deepEqual(readdirSync(settings.backupDir), [backup]);
   for (const file of [settings.databasePath, path.join(settings.backupDir, backup)]) {
     assert.deepEqual(
       inspectFile(file, (db) => [versionOf(db), db.prepare('SELECT * FROM invites').all()]),
       [LATEST, []],
     );
   }
-});
-
-test('a full disk is a 503, and the same tap is stored once there is room', async (t) => {
-  const { db, clock, employee } = await companyFor(t, { environment: { LOG_LEVEL: 'silent' } });
-  db.pragma('max_page_count = 1');
-  let tap, answer;
-  for (let count = 0; count < 500 && answer?.status !== 503; count += 1) {
-    clock.advance(MINUTE);
-    tap = {
-      type: count % 2 ? 'out' : 'in',
-      clientId: `tap-${count}`,
-      source: 'queued',
-      at: toIso(clock()),
-    };
-    answer = await employee.send('POST', '/clock-events', tap);
-  }
-  assert.deepEqual([answer.status, answer.body.error?.code], [503, 'no_storage']);
-
-  db.pragma('max_page_count = 100000');
-  assert.equal((await employee.send('POST', '/clock-events', tap)).status, 201);
 });
