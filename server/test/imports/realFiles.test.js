@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { stringify } from 'csv-stringify/sync';
+import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { readText } from '../../src/imports/file/readText.js';
 import Papa from 'papaparse';
@@ -191,4 +192,22 @@ test('a lone accent after pages of English is read as it was saved', async () =>
       assert.equal(rows.at(-1).cells[0], name, encoding);
     }
   }
+});
+
+test('any list of accented names is read as it was saved', () => {
+  const words = 'José María Raúl Íñigo Begoña Zoë Núñez Muñoz López O’Neil Müller Ann'.split(' ');
+  const word = fc.constantFrom(...words);
+  const name = fc.tuple(word, word).map((parts) => parts.join(' '));
+  const encodings = fc.constantFrom('windows-1252', 'utf-8', 'utf-16');
+  fc.assert(
+    fc.property(fc.array(name, { minLength: 1 }), encodings, (names, encoding) => {
+      const text = names.map((each) => `${each},312 555 0140`).join('\n');
+      const rows = readText(iconv.encode(`Name,Phone\n${text}`, encoding));
+      assert.deepEqual(
+        rows.slice(1).map(({ cells }) => cells[0]),
+        names,
+      );
+    }),
+    { seed: 7, numRuns: 200 },
+  );
 });

@@ -26,17 +26,9 @@ function separatorOf(text) {
   });
 }
 
-// Each further Latin code page on offer would make a short Western file a matter of chance.
-const ENCODINGS = [
-  'utf-8',
-  'utf-16-le',
-  'utf-16-be',
-  'cp1252',
-  'mac-roman',
-  'cp1251',
-  'cp932',
-  'gb18030',
-];
+// Names are too unlike prose to tell code pages apart: offered more, the detector reads Muñoz as
+// Cyrillic. These are the ones in which the app's languages are saved.
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
 /** The rows of a CSV or TSV file that have something in them. */
 export function readText(bytes) {
