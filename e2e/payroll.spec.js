@@ -117,7 +117,7 @@ test('reopening a month needs a reason, which the audit log shows', async ({
   await tap(page, 'Audit log');
   await expect(text(page, /grace/i)).toBeVisible();
   expect(await accessibilityFaults(page)).toEqual([]);
-  await choose(page, 'Kind', 'Locks');
+  await choose(page, 'Type', 'Locks');
   await expect(text(page, 'Reason: A sick note came late')).toBeVisible();
   await expect(text(page, /grace/i)).toBeHidden();
 });

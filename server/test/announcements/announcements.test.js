@@ -64,7 +64,7 @@ test("N3: a notice is read in the reader's language, and its title stays as type
   const title = '{{actor}} & $t(common:errors.forbidden) <b>';
   await admin.post('/announcements', { ...NEWS, title });
   assert.deepEqual(await noticesFor(employee, { 'Accept-Language': 'es' }), [
-    `Ada Admin ha anunciado: ${title}`,
+    `Ada Admin anunció: ${title}`,
   ]);
 });
 

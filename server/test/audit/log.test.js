@@ -50,7 +50,7 @@ test('the log says who changed a time, balance, role, setting or lock, when, fro
 test('entries are worded in the reader’s language', async (t) => {
   const { admin } = await companyWithHistory(t);
   const { items } = await admin.get('/audit-log', undefined, { 'Accept-Language': 'es' });
-  assert.equal(items[1].text, 'Cerró marzo de 2027.');
+  assert.equal(items[1].text, 'Cerró marzo de 2027');
 });
 
 test('all of the sample company’s log reads as words in every language', async (t) => {
@@ -68,7 +68,7 @@ test('the log is paged, and narrowed by kind or by person', async (t) => {
   const { admin, outsider } = await companyWithHistory(t);
   const first = await admin.get('/audit-log?area=lock&limit=1');
   const second = await admin.get(`/audit-log?area=lock&limit=1&cursor=${first.nextCursor}`);
-  assert.deepEqual([second.items[0].text, second.nextCursor], ['Locked March 2027.', null]);
+  assert.deepEqual([second.items[0].text, second.nextCursor], ['Locked March 2027', null]);
   const { items } = await admin.get(`/audit-log?userId=${outsider.id}`);
   assert.deepEqual(new Set(items.map((entry) => entry.userName)), new Set(['Otto Olsen']));
 });

@@ -30,7 +30,7 @@ test('A7: an Admin changes every setting, and each change is audited and announc
     ['organisation.changed'],
   );
   assert.deepEqual((await auditTexts()).reverse().slice(earlier), [
-    'Renamed the organisation from Harbour Blinds to Harbour Shutters',
+    'Renamed the business from Harbour Blinds to Harbour Shutters',
     'Changed the time zone from UTC to Asia/Kolkata, starting Mar 1, 2027',
     'Changed the start of work from 9:00 AM to 8:30 AM, starting Mar 1, 2027',
     'Changed the grace from 10 to 0 min, starting Mar 1, 2027',
@@ -39,7 +39,7 @@ test('A7: an Admin changes every setting, and each change is audited and announc
     'Changed the country from US to IN',
     'Let Supervisors approve corrections',
     'Turned on daily overtime after 8 h, starting Mar 1, 2027',
-    "Changed the week's first day from Monday to Sunday, starting Mar 1, 2027",
+    'Changed the week’s first day from Monday to Sunday, starting Mar 1, 2027',
   ]);
 });
 
