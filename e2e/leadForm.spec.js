@@ -13,9 +13,10 @@ test('check 2: an invalid email blocks saving, and the corrected lead appears as
   await expect(page.getByRole('alert')).toContainText('Enter a valid email');
   expect(await leadsOf(company.admin)).toEqual([]);
 
-  await fillIn(page, { Email: 'zoe@example.com' });
+  await fillIn(page, { Email: 'zoe@example.com', 'Estimated value': '1,250' });
   await tap(page, 'Save');
   await expect(leadRows(page)).toHaveText([/Zoë Hart.*New/]);
+  expect(await leadsOf(company.admin)).toMatchObject([{ value: 1250 }]);
 });
 
 test('a draft survives Back, a restart and a lost answer, and becomes one lead', async ({
@@ -59,7 +60,7 @@ test('L3, L5: an edit sends only what changed, and money is read as it was typed
   const { id } = await employee.post('/leads', { name: 'Zoë Hart', company: 'Hart' });
   const page = await openApp(employee, { path: `/leads/${id}` });
   await tap(page, 'Edit lead');
-  await fillIn(page, { 'Estimated value': '1,120' });
+  await fillIn(page, { 'Estimated value': '1.120' });
   await supervisor.patch(`/leads/${id}`, { company: 'Hart Dental' });
   await tap(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('This can be read two ways');

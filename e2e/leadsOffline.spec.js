@@ -101,3 +101,27 @@ test('refused changes are kept and explained, hold up no clock-in, and can be co
   await expect(text(page, 'Max Hart')).toHaveCount(0);
   expect(await leadsOf(employee)).toMatchObject([{ name: 'Max Hart' }]);
 });
+
+test('a follow-up set after a call is kept when the signal returns after its time', async ({
+  openApp,
+  server,
+  company,
+  setTime,
+}) => {
+  const { employee } = company;
+  const { id } = await employee.post('/leads', { name: 'Zoë Hart', phone: '020 7946 0958' });
+  const page = await openApp(employee, { path: `/leads/${id}` });
+  await page.evaluate(() => void (window.open = () => null));
+  await tap(page, 'Call');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByRole('radio', { name: 'In an hour' }).click();
+  server.faults.add({ fail: 'request' });
+  await tap(page, 'Save');
+  await tap(page, 'Send later');
+  await expect(text(page, 'Pending sync').first()).toBeVisible();
+
+  await setTime('2027-03-01T15:00:00Z');
+  server.faults.clear();
+  await page.goto('/leads');
+  await expect(leadRow(page, 'Zoë Hart')).toHaveText(/Overdue$/);
+});

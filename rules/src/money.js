@@ -37,6 +37,18 @@ export function readMoney(typed, decimalMark) {
   return decimalMark ? { value: readWith(decimalMark, typed) } : { problem: 'ambiguous' };
 }
 
+export const THREE_DECIMAL_CURRENCY = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
+
+/**
+ * Reads an amount typed on a phone whose numbers use `decimalMark`. That settles "1,250" only where
+ * the `currency` agrees: as thousands if it has no third decimal, and as decimals if it has.
+ */
+export function readTypedMoney(typed, { decimalMark, currency } = {}) {
+  const looksDecimal = typed.match(/\d([.,])\d/)?.[1] === decimalMark;
+  const isPlain = looksDecimal === THREE_DECIMAL_CURRENCY.test(currency);
+  return readMoney(typed, isPlain ? decimalMark : undefined);
+}
+
 /** An amount as text that `readMoney` reads back unchanged. */
 export const writeMoney = (value) => (readMoney(`${value}`).problem ? `${value}0` : `${value}`);
 

@@ -6,6 +6,7 @@ import {
   fitsMilli,
   fromMilli,
   readMoney,
+  readTypedMoney,
   toMilli,
   writeMoney,
 } from '../src/money.js';
@@ -39,6 +40,25 @@ test('L5: an amount with two readings is never guessed', () => {
   assert.deepEqual(readMoney('1,250', decimalMarkOf('99.95')), { value: 1250 });
   assert.deepEqual(readMoney('1,250', decimalMarkOf('99,95')), { value: 1.25 });
   assert.deepEqual(['1250', '1,250'].map(decimalMarkOf), [null, null]);
+});
+
+test('L5: the phone and the currency settle an amount only when they agree', () => {
+  for (const [typed, decimalMark, currency, value] of [
+    ['1,250', '.', 'USD', 1250],
+    ['Rs. 25,000', '.', 'INR', 25000],
+    ['1.250', ',', 'EUR', 1250],
+    ['1.250', '.', 'KWD', 1.25],
+    ['1,125', ',', 'TND', 1.125],
+    ['1,12', '.', 'USD', 1.12],
+    ['0.125', '.', 'USD', 0.125],
+    [writeMoney(1.125), ',', 'EUR', 1.125],
+    ['1.250', '.', 'EUR'],
+    ['1,250', ',', 'USD'],
+    ['1,250', '.', 'KWD'],
+  ]) {
+    const expected = value ? { value } : { problem: 'ambiguous' };
+    assert.deepEqual(readTypedMoney(typed, { decimalMark, currency }), expected, typed + currency);
+  }
 });
 
 test('what is not an amount is refused whole', () => {

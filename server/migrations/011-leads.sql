@@ -75,7 +75,7 @@ CREATE TABLE leadActivities (
 ) STRICT;
 CREATE INDEX leadActivitiesByLead ON leadActivities (leadId, at);
 
--- The answer to each write that had a `clientId`, which a repeat gets again.
+-- A receipt for each write that had a `clientId`. Its `answer` holds only ids or a count.
 CREATE TABLE leadWrites (
   userId TEXT NOT NULL REFERENCES users (id),
   clientId TEXT NOT NULL,

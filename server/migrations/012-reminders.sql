@@ -8,6 +8,7 @@ CREATE TABLE reminders (
   note TEXT NOT NULL DEFAULT '',
   done INTEGER NOT NULL DEFAULT 0,
   doneAt INTEGER,
+  handedOverAt INTEGER,
   createdBy TEXT REFERENCES users (id),
   clientId TEXT
 ) STRICT;

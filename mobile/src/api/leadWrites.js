@@ -1,3 +1,4 @@
+import { MINUTE, toIso } from '@punchline/rules/time';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
@@ -5,6 +6,9 @@ import { useOutbox } from '../store/OutboxContext.js';
 import { useWrite } from './useWrite.js';
 
 const changes = ['lead.updated', 'reminder.changed'];
+
+/** Changing tens of thousands of leads outlasts the wait for an ordinary call. */
+export const MANY_LEADS_MS = 2 * MINUTE;
 
 /** Each write as plain data. One that names its `lead` can wait in the outbox. */
 export const leadCalls = {
@@ -43,13 +47,18 @@ export const leadCalls = {
     body: { duplicateId },
   }),
   remove: ({ id }) => ({ method: 'DELETE', path: `/leads/${id}` }),
-  bulk: (body) => ({ method: 'POST', path: '/leads/bulk', body }),
+  bulk: (body) => ({ method: 'POST', path: '/leads/bulk', body, timeout: MANY_LEADS_MS }),
 };
+
+const asQueued = (call) =>
+  call.action === 'remind'
+    ? { ...call, body: { ...call.body, queuedAt: toIso(Date.now()) } }
+    : call;
 
 async function sendInTurn(api, calls) {
   let answer = {};
-  for (const { method, path, body } of calls) {
-    answer = await api.request({ method, url: path, data: body });
+  for (const { method, path, body, timeout } of calls) {
+    answer = await api.request({ method, url: path, data: body, timeout });
   }
   return answer;
 }
@@ -80,9 +89,11 @@ export function useLeadWrite({ toCalls, onDone, ...options }) {
   }
 
   function sendLater(calls) {
-    const stored = calls.map(({ lead: { id, name, ownerName }, ...call }) =>
-      outbox.add({ ...call, lead: { id, name, ownerName }, lane: 'leads', changes }),
-    );
+    const stored = calls
+      .map(asQueued)
+      .map(({ lead: { id, name, ownerName }, ...call }) =>
+        outbox.add({ ...call, lead: { id, name, ownerName }, lane: 'leads', changes }),
+      );
     return Promise.all(stored).then(() => finish());
   }
 

@@ -1,4 +1,5 @@
 import { MINUTE } from '@punchline/rules/time';
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOnline } from '../hooks/useOnline.js';
@@ -13,6 +14,7 @@ const live = ['lead.updated', 'reminder.changed', 'status.changed', 'people.chan
 export const ATTENTION_EVENTS = [...live, 'leave.reviewed', 'attention.changed'];
 const DUPLICATES = '/leads/duplicates';
 const DUPLICATE_CHECK_MS = 2000;
+const LATER_PAGE = 200;
 
 const itemsOf = (page) => page.items;
 const liveFor = (filters) => (filters.attention ? ATTENTION_EVENTS : live);
@@ -41,15 +43,22 @@ export function useOwnLeads() {
   );
 }
 
-export const useLeadPages = (filters, options) =>
-  usePagedList('/leads', {
+export function useLeadPages(filters, options) {
+  const { api } = useSession();
+  return usePagedList('/leads', {
     params: filters,
+    // A change refetches each loaded page in turn, so after a quick first one they are few and large.
+    async queryFn({ pageParam: cursor }) {
+      const params = cursor ? { ...filters, cursor, limit: LATER_PAGE } : filters;
+      return (await api.get('/leads', { params })).data;
+    },
     live: liveFor(filters),
     placeholderData: keepPreviousData,
     // Each pause in typing makes a query, and few are wanted twice.
     ...(filters.q && { gcTime: MINUTE }),
     ...options,
   });
+}
 
 /**
  * The leads that match, with unsent changes in place. Until the server answers they may come from
@@ -57,7 +66,8 @@ export const useLeadPages = (filters, options) =>
  */
 export function useLeads(filters) {
   const { isManager } = useSession();
-  const query = useLeadPages(filters);
+  // A list behind another screen catches up once, when it is shown again.
+  const query = useLeadPages(filters, { subscribed: useIsFocused() });
   const own = useOwnLeads();
   const { entries } = useOutbox('leads');
   const isOnline = useOnline();

@@ -1,3 +1,4 @@
+import { MANY_LEADS_MS } from './leadWrites.js';
 import { useWholeList } from './reads.js';
 import { useWrite } from './useWrite.js';
 
@@ -17,7 +18,8 @@ export const useSaveStatus = (id, options) =>
 /** `mutate({ moveTo })` first moves the status's leads. */
 export const useDeleteStatus = (id, options) =>
   useWrite({
-    request: (api, params) => api.delete(`/statuses/${id}`, { params }),
+    request: (api, params) =>
+      api.delete(`/statuses/${id}`, { params, timeout: params && MANY_LEADS_MS }),
     changes: [...STATUSES, 'lead.updated'],
     ...options,
   });

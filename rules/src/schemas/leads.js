@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fitsMilli, readMoney } from '../money.js';
+import { fitsMilli, readTypedMoney } from '../money.js';
 import { attentionFilter } from './attention.js';
 import {
   clientId,
@@ -34,19 +34,20 @@ const phone = text(60)
     saying('validation:phone'),
   );
 
-function readTypedMoney(typed, check) {
+function toAmount(typed, check, writer) {
   if (typeof typed !== 'string' || typed.length > 60) return typed;
-  const { value, problem } = readMoney(typed);
+  const { value, problem } = readTypedMoney(typed, writer);
   if (!problem) return value;
   const ways = { whole: typed.replace(/\D/g, ''), decimal: `${typed.match(/\d+[.,]\d+/)}0` };
   check.addIssue({ code: 'custom', input: typed, ...saying(`leads:validation.${problem}`, ways) });
   return z.NEVER;
 }
 
-const money = z.preprocess(
-  readTypedMoney,
-  z.number().min(0).max(1e11).refine(fitsMilli, saying('leads:validation.decimals')),
-);
+const money = (writer) =>
+  z.preprocess(
+    (typed, check) => toAmount(typed, check, writer),
+    z.number().min(0).max(1e11).refine(fitsMilli, saying('leads:validation.decimals')),
+  );
 
 const source = z.enum(LEAD_SOURCES);
 const notes = text(10000);
@@ -59,7 +60,7 @@ export const leadChangesSchema = z.object({
   phone: optional(phone),
   email: optional(email),
   source: source.optional(),
-  value: optional(money),
+  value: optional(money()),
   statusId: id.optional(),
   ownerId: id.optional(),
   teamId: optional(id),
@@ -73,6 +74,10 @@ export const newLeadSchema = leadChangesSchema.extend({
   source: source.default('other'),
   notes: notes.default(''),
 });
+
+/** The form also knows its `writer`: the phone's `decimalMark` and the `currency`. */
+export const newLeadSchemaFor = (writer) =>
+  newLeadSchema.extend({ value: optional(money(writer)) });
 
 export const noteSchema = z.object({ text: requiredText(10000), ...repeatable });
 

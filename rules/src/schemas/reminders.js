@@ -7,6 +7,8 @@ export const newReminderSchema = z.object({
   leadId: id,
   dueAt: instant,
   note: note.default(''),
+  // When it was set on a phone with no signal.
+  queuedAt: instant.optional(),
   clientId: clientId.optional(),
 });
 

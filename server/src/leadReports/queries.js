@@ -71,9 +71,11 @@ export const firstContactsOf = (db, { id, orgId }, period) =>
        AND ownerId = @id AND ${WITHIN_PERIOD.createdAt}`,
   ).get({ id, orgId, ...period });
 
+/** One that was already overdue when it was handed over is not held against its new owner. */
 export const remindersDueIn = (db, userId, period) =>
   sql(
     db,
     `SELECT dueAt, doneAt FROM reminders
-     WHERE userId = @userId AND done IN (0, 1) AND dueAt >= @startsAt AND dueAt < @endsAt`,
+     WHERE userId = @userId AND done IN (0, 1) AND dueAt >= @startsAt AND dueAt < @endsAt
+       AND dueAt > ifnull(handedOverAt, 0)`,
   ).all({ userId, ...period });

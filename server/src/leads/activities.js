@@ -26,6 +26,9 @@ export const addActivity = (context, { leadId, ...activity }) =>
 export const findActivity = (db, seq) =>
   sql(db, `${WITH_NAMES} WHERE leadActivities.seq = ?`).get(seq);
 
+export const findActivityOf = (db, leadId, id) =>
+  sql(db, `${WITH_NAMES} WHERE leadId = ? AND leadActivities.id = ?`).get(leadId, id);
+
 export const activitiesBefore = (db, leadId, [at, seq], count) =>
   sql(
     db,

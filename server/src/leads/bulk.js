@@ -1,19 +1,39 @@
 import { ruleBroken } from '../http/errors.js';
+import { createQueue, pause } from '../imports/pacing.js';
 import { peopleInScope } from '../scope.js';
 import { requireOwner, requireReasonToFit, requireStatus } from './access.js';
-import { filteredLeads } from './list.js';
+import matchingLeads from './matchingReport.js';
 import { changeOwner, changeStatus } from './moves.js';
-import { announce } from './notices.js';
+import { announce, ownerNotices, statusNotices } from './notices.js';
+import { keepReceipt, receiptOf } from './receipts.js';
 import { findLeads } from './queries.js';
 
-const matching = (db, actor, filters) =>
-  filteredLeads(db, actor, filters, 'id, name, ownerId, statusId');
+// There is one writer, so a clock-in waits for the turn that is under way.
+const LEADS_A_TURN = 200;
 
-function chosenLeads({ db, clock }, actor, { ids, filters, exceptIds }) {
-  if (filters) {
-    const spared = new Set(exceptIds);
-    return matching(db, actor, { ...filters, now: clock() }).filter(({ id }) => !spared.has(id));
+const inTurn = createQueue();
+
+/** Checks a change of owner or status, and says which `field` it sets, how, and who is told. */
+function planOf(context, actor, { ownerId, statusId, lostReason, isContact = true }) {
+  if (ownerId) {
+    const owner = requireOwner(context.db, actor, ownerId);
+    return {
+      field: 'ownerId',
+      apply: (leads) => changeOwner(context, actor, leads, owner),
+      tell: (leads) =>
+        announce(context, actor, [...leads, { ...leads[0], ownerId }], ownerNotices(leads, owner)),
+    };
   }
+  const status = requireStatus(context.db, actor, statusId);
+  requireReasonToFit(status, lostReason);
+  return {
+    field: 'statusId',
+    apply: (leads) => changeStatus(context, actor, leads, status, { lostReason, isContact }),
+    tell: (leads) => announce(context, actor, leads, statusNotices(leads, status)),
+  };
+}
+
+function leadsWithIds(db, actor, ids) {
   const owners = new Set(peopleInScope(db, actor));
   const leads = findLeads(db, ids).filter((lead) => owners.has(lead.ownerId));
   if (leads.length < new Set(ids).size)
@@ -21,38 +41,55 @@ function chosenLeads({ db, clock }, actor, { ids, filters, exceptIds }) {
   return leads;
 }
 
-function reassign(context, actor, chosen, { ownerId }) {
-  const owner = requireOwner(context.db, actor, ownerId);
-  const leads = chosen.filter((lead) => lead.ownerId !== ownerId);
-  if (leads.length > 0) {
-    const notices = changeOwner(context, actor, leads, owner);
-    announce(context, actor, [...leads, { ...leads[0], ownerId }], notices);
+/** Gives the leads that it changed. What a colleague did to one since it was `chosen` stands. */
+function applyChange(context, actor, change, chosen) {
+  const { field, apply } = planOf(context, actor, change);
+  const whenChosen = new Map(chosen.map((lead) => [lead.id, lead[field]]));
+  const leads = findLeads(context.db, [...whenChosen.keys()]).filter(
+    (lead) => lead[field] === whenChosen.get(lead.id) && lead[field] !== change[field],
+  );
+  apply(leads);
+  return leads;
+}
+
+/** Gives the leads with these `ids` one owner or one status, as part of the caller's transaction. */
+export function changeLeads(context, actor, change) {
+  const leads = applyChange(context, actor, change, leadsWithIds(context.db, actor, change.ids));
+  if (leads.length > 0) planOf(context, actor, change).tell(leads);
+}
+
+/** Each turn is a transaction. The last one tells the owners. */
+async function changeInTurns(context, actor, change, write) {
+  const { ids, filters, exceptIds } = change;
+  const waiting = ids
+    ? leadsWithIds(context.db, actor, ids)
+    : await context.runReport(matchingLeads, { actor, filters, exceptIds });
+  const changed = [];
+
+  function takeTurn() {
+    changed.push(...applyChange(context, actor, change, waiting.splice(0, LEADS_A_TURN)));
+    if (waiting.length > 0) return;
+    if (changed.length > 0) planOf(context, actor, change).tell(changed);
+    keepReceipt(context.db, actor, write, { count: changed.length });
   }
-  return leads;
+
+  context.transaction(takeTurn);
+  while (waiting.length > 0) {
+    await pause(context);
+    context.transaction(takeTurn);
+  }
+  return { count: changed.length };
 }
 
-function move(context, actor, chosen, { statusId, lostReason }) {
-  const status = requireStatus(context.db, actor, statusId);
-  requireReasonToFit(status, lostReason);
-  const leads = chosen.filter((lead) => lead.statusId !== statusId);
-  const notices = changeStatus(context, actor, leads, status, { lostReason, isContact: true });
-  announce(context, actor, leads, notices);
-  return leads;
+/** Changes any number of leads, and counts them. Repeating a `write` that was cut short ends it. */
+export const changeManyLeads = (context, actor, change, write) =>
+  inTurn(
+    context,
+    () => receiptOf(context.db, actor, write) ?? changeInTurns(context, actor, change, write),
+  );
+
+/** Moves every lead of one status to another. Tidying up is not contact. */
+export function moveLeadsToStatus(context, actor, fromStatusId, statusId) {
+  const change = { filters: { statusId: fromStatusId }, statusId, isContact: false };
+  return changeManyLeads(context, actor, change, {});
 }
-
-/** Gives many leads one owner or one status, all or none. Counts those that changed. */
-export const changeLeads = (context, actor, change) =>
-  context.transaction(() => {
-    const apply = change.ownerId ? reassign : move;
-    return { count: apply(context, actor, chosenLeads(context, actor, change), change).length };
-  });
-
-/** Empties a status, and gives the number of leads moved. Tidying up is not contact. */
-export const moveLeadsToStatus = (context, actor, fromStatusId, toStatusId) =>
-  context.transaction(() => {
-    const status = requireStatus(context.db, actor, toStatusId);
-    const leads = matching(context.db, actor, { statusId: fromStatusId });
-    const notices = changeStatus(context, actor, leads, status, { isContact: false });
-    announce(context, actor, leads, notices);
-    return leads.length;
-  });

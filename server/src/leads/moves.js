@@ -1,26 +1,17 @@
-// A change of status or owner, the same for one lead as for thousands. Each gives its notices.
+// A change of status or owner, the same for one lead as for thousands.
+import { groupRows } from '../calendar/timelines.js';
 import { moveReminders } from '../reminders/handover.js';
 import { statusesOf } from '../statuses/queries.js';
 import { findUser } from '../users/queries.js';
 import { addActivities } from './activities.js';
-import { noticeTo } from './notices.js';
 import { updateOwner, updateStatus, withOpenReminders } from './queries.js';
 
 const idsOf = (leads) => leads.map((lead) => lead.id);
 
-function groupsBy(field, leads) {
-  const groups = new Map();
-  for (const lead of leads) {
-    if (!groups.has(lead[field])) groups.set(lead[field], []);
-    groups.get(lead[field]).push(lead);
-  }
-  return [...groups];
-}
-
 export function changeStatus(context, actor, leads, status, { lostReason, isContact }) {
   const { db, clock } = context;
   const statuses = statusesOf(db, actor.orgId);
-  for (const [statusId, group] of groupsBy('statusId', leads)) {
+  for (const [statusId, group] of groupRows(leads, 'statusId')) {
     const before = statuses.find(({ id }) => id === statusId);
     updateStatus(db, idsOf(group), {
       statusId: status.id,
@@ -36,14 +27,11 @@ export function changeStatus(context, actor, leads, status, { lostReason, isCont
       isContact,
     });
   }
-  return groupsBy('ownerId', leads).map(([ownerId, group]) =>
-    noticeTo(ownerId, 'moved', group, { status: status.name }),
-  );
 }
 
 export function changeOwner(context, actor, leads, owner) {
   const { db } = context;
-  const farewells = groupsBy('ownerId', leads).map(([fromUserId, group]) => {
+  for (const [fromUserId, group] of groupRows(leads, 'ownerId')) {
     const ids = idsOf(group);
     updateOwner(db, ids, owner.id);
     for (const leadId of withOpenReminders(db, ids))
@@ -54,7 +42,5 @@ export function changeOwner(context, actor, leads, owner) {
       key: 'leads:timeline.reassigned',
       params: { from: findUser(db, fromUserId).name, to: owner.name },
     });
-    return noticeTo(fromUserId, 'handedOn', group, { owner: owner.name });
-  });
-  return [...farewells, noticeTo(owner.id, 'assigned', leads)];
+  }
 }

@@ -1,3 +1,4 @@
+import { groupRows } from '../calendar/timelines.js';
 import { publish } from '../notifications/publish.js';
 import { viewersOf } from '../scope.js';
 
@@ -14,6 +15,20 @@ export function noticeTo(userId, name, leads, params) {
     params: { ...params, total: leads.length, open },
   };
 }
+
+const noticesToOwners = (name, leads, params) =>
+  [...groupRows(leads, 'ownerId')].map(([ownerId, group]) =>
+    noticeTo(ownerId, name, group, params),
+  );
+
+export const statusNotices = (leads, status) =>
+  noticesToOwners('moved', leads, { status: status.name });
+
+/** The `leads` are as they were before they went to `owner`. */
+export const ownerNotices = (leads, owner) => [
+  ...noticesToOwners('handedOn', leads, { owner: owner.name }),
+  noticeTo(owner.id, 'assigned', leads),
+];
 
 /** Sends one frame to everyone who sees these leads' owners, and the notices to their readers. */
 export function announce(context, actor, leads, notices = []) {

@@ -12,29 +12,19 @@ import {
   ownLeadsQuery,
 } from '@punchline/rules/schemas/leads';
 import attentionList from '../attention/listReport.js';
-import { createdOnce } from '../http/replies.js';
 import { requireLead } from './access.js';
-import { changeLeads } from './bulk.js';
+import { changeManyLeads } from './bulk.js';
 import leadCount from './countReport.js';
 import { possibleDuplicates } from './duplicates.js';
 import { listLeads } from './list.js';
 import { mergeLeads } from './merge.js';
-import { once } from './once.js';
 import ownLeads from './ownReport.js';
 import { presentLead } from './present.js';
+import { repeatable, writeOf } from './repeats.js';
 import { createLead, deleteLead, updateLead } from './service.js';
 import { addNote, listActivities } from './timeline.js';
 
-/** A route whose body may hold a `clientId`, which makes it safe to repeat. */
-const repeatable = ({ handle, creates, ...route }) => ({
-  ...route,
-  handle(call) {
-    const { context, actor, params, body } = call;
-    const action = `${route.method} ${route.path} ${params.id ?? ''}`;
-    const outcome = once(context, actor, { action, clientId: body.clientId }, () => handle(call));
-    return creates ? createdOnce(outcome) : outcome.record;
-  },
-});
+const BULK = { method: 'POST', path: '/leads/bulk' };
 
 export const leadRoutes = [
   {
@@ -72,12 +62,11 @@ export const leadRoutes = [
     creates: true,
     handle: ({ context, actor, body }) => createLead(context, actor, body),
   }),
-  repeatable({
-    method: 'POST',
-    path: '/leads/bulk',
+  {
+    ...BULK,
     body: bulkChangeSchema,
-    handle: ({ context, actor, body }) => changeLeads(context, actor, body),
-  }),
+    handle: (call) => changeManyLeads(call.context, call.actor, call.body, writeOf(BULK, call)),
+  },
   {
     method: 'GET',
     path: '/leads/:id',

@@ -10,7 +10,7 @@ import {
 } from './access.js';
 import { addActivity } from './activities.js';
 import { changeOwner, changeStatus } from './moves.js';
-import { announce, noticeTo } from './notices.js';
+import { announce, noticeTo, ownerNotices, statusNotices } from './notices.js';
 import { presentLead } from './present.js';
 import { differences, removeLeads, storeEdits, storeLeads } from './store.js';
 
@@ -73,9 +73,14 @@ export const updateLead = (context, actor, id, changes) =>
 
     // A person is told once of a save, and of its weightiest part.
     let notices = edit(context, actor, lead, isMoved ? details : { ...details, lostReason });
-    if (isMoved)
-      notices = changeStatus(context, actor, leads, status, { lostReason, isContact: true });
-    if (newOwner) notices = changeOwner(context, actor, leads, newOwner);
+    if (isMoved) {
+      changeStatus(context, actor, leads, status, { lostReason, isContact: true });
+      notices = statusNotices(leads, status);
+    }
+    if (newOwner) {
+      changeOwner(context, actor, leads, newOwner);
+      notices = ownerNotices(leads, newOwner);
+    }
     if (routing) recordRouting(context, lead.id, routing);
     if (routing || notices.length > 0)
       announce(context, actor, [lead, { ...lead, ownerId: ownerId ?? lead.ownerId }], notices);

@@ -2,7 +2,7 @@ import { toIso } from '@punchline/rules/time';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
 import { storedText } from '../storedText.js';
 import { requireLead } from './access.js';
-import { activitiesBefore, addActivity, findActivity } from './activities.js';
+import { activitiesBefore, addActivity, findActivity, findActivityOf } from './activities.js';
 import { announce, noticeTo } from './notices.js';
 
 function describeValue(field, value, t) {
@@ -36,6 +36,9 @@ export function listActivities({ db }, actor, leadId, { limit, cursor }, t) {
     present: (row) => presentActivity(row, t),
   });
 }
+
+export const findNote = (db, { leadId, id }, t) =>
+  presentActivity(findActivityOf(db, leadId, id), t);
 
 /** A note with an `outcome` is the record of a call. */
 export const addNote = (context, actor, leadId, { text, outcome }, t) =>

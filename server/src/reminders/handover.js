@@ -16,9 +16,9 @@ export function moveReminders(context, { leadId, fromUserId, toUserId }) {
   for (const userId of leaving) {
     sql(
       db,
-      `UPDATE reminders INDEXED BY remindersByLead SET userId = ?
+      `UPDATE reminders INDEXED BY remindersByLead SET userId = ?, handedOverAt = ?
        WHERE leadId = ? AND done = 0 AND userId = ?`,
-    ).run(toUserId, leadId, userId);
+    ).run(toUserId, context.clock(), leadId, userId);
   }
   if (leaving.length > 0) refreshPhones(context, leadId, [...leaving, toUserId]);
 }

@@ -74,15 +74,22 @@ export function listLeadReminders({ db }, actor, leadId, page) {
 export const readReminder = ({ db }, actor, id) =>
   present(db, actor, requireReminder(db, actor, id).reminder);
 
-export const createReminder = (context, actor, { leadId, dueAt, note, clientId }) =>
+export const createReminder = (context, actor, { leadId, dueAt, note, queuedAt, clientId }) =>
   context.transaction(() => {
     const { db, clock } = context;
     const repeated = findReminderByClientId(db, actor.id, clientId);
-    if (repeated) return { record: readReminder(context, actor, repeated.id), isNew: false };
+    if (repeated) {
+      const isInSight = findVisibleLead(db, actor, repeated.leadId);
+      return {
+        record: isInSight ? present(db, actor, repeated) : { id: repeated.id },
+        isNew: false,
+      };
+    }
 
     const lead = findVisibleLead(db, actor, leadId);
     if (!lead) throw ruleBroken('reminders:errors.unknown_lead', { field: 'leadId' });
-    requireFuture(dueAt, clock());
+    // One that fell due while it waited on the phone arrives as overdue.
+    requireFuture(dueAt, Math.min(clock(), queuedAt ?? Infinity));
 
     const id = randomUUID();
     insertReminder(db, { id, leadId: lead.id, userId: actor.id, dueAt, note, clientId });

@@ -85,18 +85,27 @@ export const changeStatus = (context, actor, id, changes) =>
     return findStatus(db, actor.orgId, id);
   });
 
-export const removeStatus = (context, actor, id, { moveTo }) =>
-  context.transaction(() => {
-    const { db } = context;
-    const status = orNotFound(findStatus(db, actor.orgId, id));
-    const others = othersThan(db, status);
-    const leadCount = countLeadsIn(db, id);
-    requireOpenStatus(others, { details: { leadCount } });
-    requireHomeForLeads(others, moveTo, leadCount);
+function checkRemoval(db, actor, id, moveTo) {
+  const status = orNotFound(findStatus(db, actor.orgId, id));
+  const others = othersThan(db, status);
+  const leadCount = countLeadsIn(db, id);
+  requireOpenStatus(others, { details: { leadCount } });
+  requireHomeForLeads(others, moveTo, leadCount);
+  return { status, others, leadCount };
+}
 
-    if (leadCount > 0) moveLeadsToStatus(context, actor, id, moveTo);
+export async function removeStatus(context, actor, id, { moveTo }) {
+  const { db } = context;
+  const { status, others, leadCount } = checkRemoval(db, actor, id, moveTo);
+  if (leadCount > 0) {
+    await moveLeadsToStatus(context, actor, id, moveTo);
+    // Other writes got through meanwhile, so everything is checked again.
+    return removeStatus(context, actor, id, { moveTo });
+  }
+  context.transaction(() => {
     deleteStatus(db, id, moveTo ?? others[0].id);
     storeInOrder(db, others);
     audit(context, actor, 'deleted', { name: status.name });
     refreshPhones(context, status);
   });
+}

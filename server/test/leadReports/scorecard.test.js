@@ -64,6 +64,20 @@ test("the scorecard sets a person's attendance beside their sales and follow-ups
   });
 });
 
+test('L6: nobody is marked down for follow-ups that were overdue when they took over', async (t) => {
+  const company = await companyFor(t);
+  const { admin, supervisor, employee, clock } = company;
+  await workAWeek(company);
+  const [{ leadId }] = (await employee.get('/reminders')).items;
+  await employee.post('/reminders', { leadId, dueAt: '2027-03-05T10:00:00Z' });
+  await admin.patch(`/leads/${leadId}`, { ownerId: supervisor.id });
+  clock.set('2027-03-06T10:00:00Z');
+
+  assert.equal((await supervisor.get('/reminders')).items.length, 3);
+  const { name, followUpsDue } = (await supervisor.get(WEEK)).rows[1];
+  assert.deepEqual([name, followUpsDue], ['Sam Super', 1]);
+});
+
 test('the CSV holds the same figures, leaves a rate with no divisor blank and keeps a name as text', async (t) => {
   const company = await companyFor(t);
   await workAWeek(company);

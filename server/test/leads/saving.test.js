@@ -84,13 +84,26 @@ test('L3: a repeated clientId makes one record, and undoes nothing done since', 
   );
   const lead = await supervisor.patch(`/leads/${first[0].body.id}`, { statusId: status.Won });
 
+  const stored = [lead, first[1].body, lead];
   for (const [index, write] of writes.entries()) {
     const again = await employee.send(...write);
-    assert.deepEqual([again.status, again.body], [200, first[index].body]);
+    assert.deepEqual([again.status, again.body], [200, stored[index]]);
   }
   assert.deepEqual((await employee.get('/leads')).items, [lead]);
   assert.equal((await timelineOf(employee, lead)).length, 4);
   assert.deepEqual(await outcomeOf(supervisor, 'GET', '/leads/made-offline'), [404]);
+});
+
+test('L3: a repeat shows nothing of a lead that has left, and no copy of it is kept', async (t) => {
+  const { db, admin, employee, outsider } = await sellersFor(t);
+  const create = () => employee.post('/leads', { name: 'Private', clientId: 'a' });
+  const note = () => employee.post('/leads/a/activities', { text: 'Private', clientId: 'b' });
+  const [lead, activity] = [await create(), await note()];
+  await admin.patch(`/leads/${lead.id}`, { ownerId: outsider.id });
+
+  assert.deepEqual(await create(), { id: lead.id });
+  assert.deepEqual(await note(), { id: activity.id, leadId: lead.id });
+  assert.doesNotMatch(JSON.stringify(db.prepare('SELECT * FROM leadWrites').all()), /Private/);
 });
 
 test('L5: a value keeps three decimals, and 0 differs from empty', async (t) => {

@@ -34,6 +34,18 @@ test("the list holds the caller's open reminders, soonest first, page by page", 
   assert.deepEqual(await notesOf(supervisor), ['theirs']);
 });
 
+test('L7: a follow-up that fell due while it waited on the phone arrives as overdue', async (t) => {
+  const { admin, employee, outsider, lead, remind, clock } = await companyWithLead(t);
+  const queued = { queuedAt: toIso(clock()), clientId: 'a' };
+  clock.set('2027-03-02T09:00:00Z');
+  const { id } = await remind(employee, queued);
+  assert.deepEqual(await notesOf(employee), ['Call']);
+  await assert.rejects(remind(employee, { queuedAt: toIso(clock()) }), /time_passed/);
+
+  await admin.patch(`/leads/${lead.id}`, { ownerId: outsider.id });
+  assert.deepEqual(await remind(employee, queued), { id });
+});
+
 test('a bad field, a time that has passed or a lead out of scope is refused by name', async (t) => {
   const { employee, outsider, lead, clock } = await companyWithLead(t);
   const hidden = await outsider.post('/leads', { name: 'Hidden' });

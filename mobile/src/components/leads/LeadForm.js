@@ -1,10 +1,11 @@
-import { newLeadSchema } from '@punchline/rules/schemas/leads';
+import { newLeadSchemaFor } from '@punchline/rules/schemas/leads';
 import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useLeadWrite } from '../../api/leadWrites.js';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../store/SessionContext.js';
 import Banner from '../ui/Banner.js';
@@ -18,11 +19,15 @@ import { useDuplicateCheck } from './useDuplicateCheck.js';
 /** Edits `lead`, or makes a new one that begins as `start`. Each keystroke goes into the `draft`. */
 export default function LeadForm({ title, lead, start, draft, onSaved }) {
   const { t } = useTranslation('leads');
-  const { user } = useSession();
+  const { user, organisation } = useSession();
+  const format = useFormat();
   const confirmDiscard = useConfirmDiscard();
   const [original] = useState(() => toFormValues(lead ?? start));
   const [isRestored, setRestored] = useState(() => Object.keys(draft.read().typed).length > 0);
-  const form = useSchemaForm(newLeadSchema, { ...original, ...draft.read().typed });
+  const [schema] = useState(() =>
+    newLeadSchemaFor({ decimalMark: format.number(1.5)[1], currency: organisation.currency }),
+  );
+  const form = useSchemaForm(schema, { ...original, ...draft.read().typed });
   const { isSubmitting } = useFormState({ control: form.control });
   const currentId = () => lead?.id ?? start.clientId ?? draft.read().clientId;
   const { duplicates, maySave } = useDuplicateCheck(form, lead ? original : {}, currentId());

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useSession } from '../../store/SessionContext.js';
 import ReasonChips from '../attention/ReasonChips.js';
 import Avatar from '../ui/Avatar.js';
 import Card from '../ui/Card.js';
@@ -10,6 +9,7 @@ import Icon from '../ui/Icon.js';
 import Row from '../ui/Row.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
+import LeadByline from './LeadByline.js';
 import LeadStatusChip from './LeadStatusChip.js';
 
 function whenDue(instant, format) {
@@ -21,11 +21,9 @@ function whenDue(instant, format) {
 export default function LeadRow({ lead, now, checked, ...press }) {
   const styles = useStyles();
   const { t } = useTranslation('leads');
-  const { user } = useSession();
   const format = useFormat();
   const isCheckbox = checked !== undefined;
   const isOverdue = Date.parse(lead.nextReminderAt) < now;
-  const hasValue = lead.value != null;
   return (
     <Card
       testID="lead-row"
@@ -46,14 +44,13 @@ export default function LeadRow({ lead, now, checked, ...press }) {
           <Avatar name={lead.name} />
         )}
         <Stack grow>
-          <Text variant="strong" numberOfLines={2}>
-            {lead.name}
-          </Text>
-          {(hasValue || Boolean(lead.company)) && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {[hasValue && format.money(lead.value), lead.company].filter(Boolean).join(' · ')}
+          <Row align="flex-start">
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
+              {lead.name}
             </Text>
-          )}
+            {lead.value != null && <Text>{format.money(lead.value)}</Text>}
+          </Row>
+          <LeadByline lead={lead} />
           <Row wrap gap="xs" style={styles.chips}>
             <LeadStatusChip statusId={lead.statusId} />
             {lead.attention && <ReasonChips reasons={lead.attention} />}
@@ -63,9 +60,6 @@ export default function LeadRow({ lead, now, checked, ...press }) {
                 tone={isOverdue ? 'danger' : 'primary'}
                 label={isOverdue ? t('list.overdue') : whenDue(lead.nextReminderAt, format)}
               />
-            )}
-            {lead.ownerId !== user.id && lead.ownerName && (
-              <Chip icon="person-outline" label={lead.ownerName} />
             )}
             {lead.hasQueuedChanges && (
               <Chip tone="warning" icon="cloud-upload-outline" label={t('outbox:pending')} />
@@ -81,5 +75,6 @@ const useStyles = themedStyles(({ colors, spacing }) => ({
   card: { paddingVertical: spacing.md },
   checked: { borderColor: colors.tones.primary.text },
   tick: { width: 42, textAlign: 'center' },
+  name: { flex: 1 },
   chips: { marginTop: spacing.xs },
 }));

@@ -24,7 +24,7 @@ export default function UnsentChangeCard({ entry, showsLead }) {
     value: format.money,
     dueAt: format.dateTime,
   };
-  const { clientId, leadId, teamId, ...fields } = entry.body;
+  const { clientId, leadId, teamId, queuedAt, ...fields } = entry.body;
   const lines = Object.entries(fields)
     .map(([name, value]) => [name, value !== null && (wordings[name] ?? String)(value)])
     .filter(([, shown]) => shown);
