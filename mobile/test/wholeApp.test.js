@@ -94,7 +94,9 @@ test('every signed-out screen draws with native components', async () => {
 
 test("every one of an Admin's screens draws with native components", async () => {
   await launch('admin');
-  expect(await visit(sample.links)).toEqual(sample.links);
+  // An invite link with no code only opens the app.
+  const links = sample.links.map((link) => (link === '/join' ? '/join?code=ABCD-EFGH' : link));
+  expect(await visit(links)).toEqual(links);
 });
 
 test("every one of an Employee's screens draws with native components", async () => {
