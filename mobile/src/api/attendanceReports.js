@@ -1,5 +1,4 @@
 import { MINUTE } from '@punchline/rules/time';
-import { useIsFocused } from '@react-navigation/native';
 import { useResource } from './reads.js';
 import { useDownload } from './useDownload.js';
 
@@ -10,19 +9,9 @@ export const FIGURE_EVENTS = [
   'organisation.changed',
 ];
 
-/**
- * People become absent as time passes, which no frame announces. A screen out of sight stops
- * asking, or each clock-in of the morning would run every report that was left open.
- */
-export function useFigures(path, options) {
-  const subscribed = useIsFocused();
-  return useResource(path, {
-    live: FIGURE_EVENTS,
-    refetchInterval: MINUTE,
-    subscribed,
-    ...options,
-  });
-}
+/** People become absent as time passes, which no frame announces. */
+export const useFigures = (path, options) =>
+  useResource(path, { live: FIGURE_EVENTS, refetchInterval: MINUTE, ...options });
 
 /** Without `userId` it is the signed-in person's month, which is saved for use offline. */
 export const useMonthAttendance = ({ month, userId }) =>

@@ -1,5 +1,5 @@
 import { countDays } from '@punchline/rules/leave/balance';
-import { monthOf, monthRange, toIso } from '@punchline/rules/time';
+import { toIso } from '@punchline/rules/time';
 import { remembering } from '../calendar/remembering.js';
 import { peopleInScope } from '../scope.js';
 import { describeFollowUps } from './followUps.js';
@@ -10,12 +10,11 @@ import { audienceOf } from './reviewers.js';
 const MOST_OTHERS_NAMED = 5;
 
 /** Who else is off on a request's working days, its own team first. */
-function othersOff(bookedIn, request, charges) {
-  const dates = new Set(charges.map(({ date }) => date));
-  const booked = [...new Set([...dates].map(monthOf))].flatMap((month) => bookedIn(month));
+function othersOff(bookedOn, request, charges) {
+  const booked = charges.flatMap(({ date }) => bookedOn(date));
   const people = new Map();
   for (const { userId, name, teamId, date, status } of booked) {
-    if (userId === request.userId || !dates.has(date)) continue;
+    if (userId === request.userId) continue;
     const person = people.get(userId) ?? {
       userId,
       name,
@@ -39,15 +38,15 @@ function othersOff(bookedIn, request, charges) {
 export function presenterFor(context, actor, { brief } = {}) {
   const { db } = context;
   const ledger = ledgerFor(context, actor);
-  // Requests wait in order of date, so those on one page share their months.
-  const bookedIn = remembering((month) => {
-    const { from, to } = monthRange(month);
-    return ledger.bookedWorkdays(peopleInScope(db, actor), from, to);
-  });
+  let scope;
+  // Requests wait in order of date, so those on one page share most of their days.
+  const bookedOn = remembering((date) =>
+    ledger.bookedWorkdays((scope ??= peopleInScope(db, actor)), date, date),
+  );
 
   const factsForReview = (request, charges, { inScope }) => ({
     balances: inScope.includes(actor.id) ? balancesCharged(ledger, request, charges) : [],
-    othersOff: othersOff(bookedIn, request, charges),
+    othersOff: othersOff(bookedOn, request, charges),
     followUps: describeFollowUps(context, ledger.calendar, actor, request),
   });
 
