@@ -3,7 +3,11 @@ import { useFormat } from '../../hooks/useFormat.js';
 import ListRow from '../ui/ListRow.js';
 import Text from '../ui/Text.js';
 
-export default function AnnouncementRow({ announcement: { id, title, body, teamName, at } }) {
+/** A `brief` row leaves out the opening lines. */
+export default function AnnouncementRow({
+  announcement: { id, title, body, teamName, at },
+  brief,
+}) {
   const navigation = useNavigation();
   const format = useFormat();
   return (
@@ -14,9 +18,11 @@ export default function AnnouncementRow({ announcement: { id, title, body, teamN
       detail={[format.dateTime(at), teamName].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Announcement', { id })}
     >
-      <Text variant="caption" numberOfLines={2}>
-        {body.replace(/\s+/g, ' ')}
-      </Text>
+      {!brief && (
+        <Text variant="caption" numberOfLines={2}>
+          {body.replace(/\s+/g, ' ')}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -22,8 +22,12 @@ export default function AnnouncementsCard() {
       <QueryState query={latest} rows={1}>
         {({ items }) => (
           <ListCard>
-            {items.map((announcement) => (
-              <AnnouncementRow key={announcement.id} announcement={announcement} />
+            {items.map((announcement, index) => (
+              <AnnouncementRow
+                key={announcement.id}
+                announcement={announcement}
+                brief={index > 0}
+              />
             ))}
             {items.length === 0 && (
               <ListRow

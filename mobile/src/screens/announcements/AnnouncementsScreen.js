@@ -26,7 +26,7 @@ export default function AnnouncementsScreen({ navigation }) {
             icon="megaphone-outline"
             title={t('empty.title')}
             message={t(isAdmin ? 'empty.forAdmin' : 'empty.message')}
-            action={isAdmin && { label: t('empty.action'), onPress: write }}
+            action={isAdmin && { label: t('empty.action'), icon: 'add', onPress: write }}
           />
         }
         renderItem={(announcement) => (

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ProfileCard from '../../components/accounts/ProfileCard.js';
 import SignOutButton from '../../components/accounts/SignOutButton.js';
-import ListCard from '../../components/ui/ListCard.js';
-import ListRow from '../../components/ui/ListRow.js';
+import MenuCard from '../../components/more/MenuCard.js';
 import Screen from '../../components/ui/Screen.js';
 import Section from '../../components/ui/Section.js';
 import { routesFor, stackRoutes } from '../../navigation/routes.js';
@@ -10,7 +9,7 @@ import { useSession } from '../../store/SessionContext.js';
 
 const SECTIONS = ['general', 'people', 'leads', 'attendance', 'workRules', 'organisation'];
 
-export default function MoreScreen({ navigation }) {
+export default function MoreScreen() {
   const { t } = useTranslation();
   const routes = routesFor(useSession().user, stackRoutes);
   const sections = SECTIONS.map((section) => [
@@ -24,16 +23,7 @@ export default function MoreScreen({ navigation }) {
         .filter(([, entries]) => entries.length > 0)
         .map(([section, entries]) => (
           <Section key={section} title={t(`more.${section}`)}>
-            <ListCard>
-              {entries.map(({ name, menu }) => (
-                <ListRow
-                  key={name}
-                  icon={menu.icon}
-                  title={t(menu.label)}
-                  onPress={() => navigation.navigate(name)}
-                />
-              ))}
-            </ListCard>
+            <MenuCard routes={entries} />
           </Section>
         ))}
       <SignOutButton />

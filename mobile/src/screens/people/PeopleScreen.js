@@ -9,7 +9,7 @@ import IconButton from '../../components/ui/IconButton.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import SearchField from '../../components/ui/SearchField.js';
-import Text from '../../components/ui/Text.js';
+import Section from '../../components/ui/Section.js';
 import { useSession } from '../../store/SessionContext.js';
 
 export default function PeopleScreen({ navigation }) {
@@ -36,11 +36,7 @@ export default function PeopleScreen({ navigation }) {
         query={people}
         items={[...active, ...deactivated]}
         header={
-          active.length > 0 ? (
-            <Text variant="label" color="muted">
-              {t('list.active', { count: active.length })}
-            </Text>
-          ) : null
+          active.length > 0 ? <Section title={t('list.active', { count: active.length })} /> : null
         }
         empty={
           <EmptyState icon="search" title={t('list.noMatch')} message={t('list.noMatchMessage')} />

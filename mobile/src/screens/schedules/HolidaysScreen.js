@@ -44,7 +44,7 @@ export default function HolidaysScreen({ navigation }) {
         {(holidays) =>
           holidays.length === 0 ? (
             <EmptyState
-              icon="sparkles-outline"
+              icon="star-outline"
               tone="violet"
               title={t('holidays.empty', { year })}
               message={t('holidays.rule')}
@@ -55,7 +55,7 @@ export default function HolidaysScreen({ navigation }) {
               {holidays.map((holiday) => (
                 <ListRow
                   key={holiday.id}
-                  icon="sparkles-outline"
+                  icon="star-outline"
                   tone={holiday.date < today ? 'neutral' : 'violet'}
                   title={holiday.name}
                   detail={format.day(holiday.date, 'long')}

@@ -20,7 +20,7 @@ export const scheduleRoutes = [
     name: 'Holidays',
     path: 'holidays',
     component: HolidaysScreen,
-    menu: { section: 'workRules', icon: 'sparkles-outline', label: 'schedules:holidays.title' },
+    menu: { section: 'workRules', icon: 'star-outline', label: 'schedules:holidays.title' },
   },
   { name: 'PublicHolidays', path: 'public-holidays/:year', component: PublicHolidaysScreen },
 ].map((route) => ({ ...route, roles: ADMINS }));
