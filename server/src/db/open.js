@@ -16,6 +16,7 @@ export async function openDatabase(settings, available = migrations) {
   db.pragma('journal_mode = WAL');
   db.pragma('synchronous = FULL');
   db.pragma('foreign_keys = ON');
+  db.pragma('temp_store = MEMORY');
   migrate(db, available);
   return db;
 }
