@@ -1,11 +1,16 @@
-import { decimalMarkOf, fromMilli, readMoney, toMilli } from '@punchline/rules/money';
+import {
+  THREE_DECIMAL_CURRENCY,
+  decimalMarkOf,
+  fromMilli,
+  readMoney,
+  toMilli,
+} from '@punchline/rules/money';
 import { plainText } from '../file/cells.js';
 
 const LONGEST_AMOUNT = 60;
 const MULTIPLES = { k: 1e3, m: 1e6, million: 1e6, lakh: 1e5, lac: 1e5, cr: 1e7, crore: 1e7 };
 const MULTIPLE = new RegExp(`(?<=\\d) ?(${Object.keys(MULTIPLES).join('|')})s?\\b`, 'i');
 const EXPONENT = /^\d(?:[.,]\d+)?e[+-]?\d+$/i;
-const THREE_DECIMAL_CURRENCY = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
 
 function partsOf(typed) {
   const text = plainText(typed.slice(0, LONGEST_AMOUNT)).replace(/^'/, '');
