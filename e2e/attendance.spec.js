@@ -64,7 +64,7 @@ test('a Supervisor goes from Home to who is late, a month, its CSV and one calen
 
   await expect(group(page, 'Eve Evans')).toContainText(/In since 9:20.*Late/);
   await expect(group(page, 'Sam Super')).toBeHidden();
-  const lateFile = await tapForFile(page, 'Export CSV');
+  const lateFile = await tapForFile(page, 'Export as CSV');
   expect(lateFile.name).toBe('attendance-2027-03-01.csv');
   expect(toRecords(csvRows(lateFile.bytes))).toMatchObject([{ Name: 'Eve Evans', Status: 'Late' }]);
   await tap(page, 'Show everyone');
@@ -74,7 +74,7 @@ test('a Supervisor goes from Home to who is late, a month, its CSV and one calen
   await page.getByRole('radio', { name: 'Month' }).click();
   await workAt(server.clock, employee, '2027-03-02T09:00Z', '2027-03-02T16:45Z');
   await expect(group(page, 'Eve Evans')).toContainText(/1 unresolved day.*7\.75\sh/);
-  expect(toRecords(csvRows((await tapForFile(page, 'Export CSV')).bytes))).toMatchObject([
+  expect(toRecords(csvRows((await tapForFile(page, 'Export as CSV')).bytes))).toMatchObject([
     { Name: 'Eve Evans', Present: 2, Late: 1, Hours: 7.75, 'Unresolved days': 1 },
     { Name: 'Sam Super', Absent: 2 },
   ]);
@@ -103,14 +103,14 @@ test('an Admin narrows the table and its CSV by name and by team', async ({
     await page.getByRole('radio', { name }).click();
   }
 
-  await fillIn(page, { 'Search by name': ' NUN' });
+  await fillIn(page, { 'Search people': ' NUN' });
   await expect(group(page, 'Ada Admin')).toBeHidden();
   await expect(group(page, 'Nuno Reis')).toBeVisible();
   await chooseTeam('Sales');
   await expect(text(page, /^Sales · /)).toBeVisible();
   await expect(group(page, 'Óscar Núñez')).toBeVisible();
   await expect(group(page, 'Nuno Reis')).toBeHidden();
-  const { bytes } = await tapForFile(page, 'Export CSV');
+  const { bytes } = await tapForFile(page, 'Export as CSV');
   expect(toRecords(csvRows(bytes))).toMatchObject([{ Name: 'Óscar Núñez' }]);
 
   await chooseTeam('Everyone');

@@ -19,18 +19,18 @@ test("Home counts what is slipping, and a leaver's leads are reassigned together
   await expect(leadRow(page, 'Cy Moss')).toContainText('Never contacted');
   expect(await accessibilityFaults(page)).toEqual([]);
 
-  await reason(page, 'Imported, not started · 1').click();
+  await reason(page, 'Imported, not started (1)').click();
   await expect(leadRows(page)).toHaveText([/Dee Ford/]);
 
   await admin.patch(`/users/${outsider.id}`, { active: false });
-  await reason(page, 'Owner has left · 2').click();
+  await reason(page, 'Owner has left (2)').click();
   await expect(leadRows(page)).toHaveCount(2);
   await tap(page, 'Select');
   for (const name of ['Ana Ruiz', 'Bo Lind']) await leadRow(page, name).click();
   await tap(page, 'Reassign');
   await page.getByRole('radio', { name: 'Eve Evans' }).click();
   await expect(text(page, 'None of these left')).toBeVisible();
-  await expect(reason(page, 'Owner has left · 0')).toBeChecked();
+  await expect(reason(page, 'Owner has left (0)')).toBeChecked();
   expect(await leadsOf(employee)).toHaveLength(2);
 });
 

@@ -133,7 +133,7 @@ test('C5: after midnight the clock asks whether this is yesterday’s end or tod
   await setTime('2027-03-02T01:00:00Z');
   await expect(button(page, 'Start today')).toBeVisible();
   await tap(page, 'Finish yesterday');
-  await tap(page, /A time is under review/);
+  await tap(page, /A clock time is under review/);
   await expect(text(page, 'After the day ended')).toBeVisible();
 });
 

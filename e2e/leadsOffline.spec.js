@@ -92,7 +92,7 @@ test('refused changes are kept and explained, hold up no clock-in, and can be co
   await tap(page, 'Review');
   await expect(text(page, 'Note: Ring after six')).toBeVisible();
   await expect(text(page, /deleted or given to someone else/)).toBeVisible();
-  await expect(text(page, /Choose one of your organisation's statuses/)).toBeVisible();
+  await expect(text(page, /Choose a status from the list/)).toBeVisible();
 
   await tap(page, 'Correct and save');
   await choose(page, 'Status', 'New');

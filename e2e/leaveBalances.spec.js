@@ -34,7 +34,7 @@ test('an allowance and an adjustment add up for the person, and reach the audit 
   await tap(office, 'Back');
   await openFromMore(office, 'Audit log');
   await expect(
-    text(office, 'Adjusted the 2027 leave balance of Eve Evans from 23 to 18.5.'),
+    text(office, 'Adjusted the 2027 leave balance of Eve Evans from 23 to 18.5'),
   ).toBeVisible();
 });
 

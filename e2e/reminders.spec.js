@@ -64,7 +64,7 @@ test('L7: an overdue reminder stays on Home until it is done or put off', async 
   await tap(page, 'Mark done: Zoë Hart');
   await tap(page, 'Undo');
 
-  await tap(page, 'Change reminder: Zoë Hart');
+  await tap(page, 'Edit reminder: Zoë Hart');
   await page.getByRole('radio', { name: 'Tomorrow morning' }).click();
   await tap(page, 'Save');
   await expectAlertsAt(page, ['2027-03-05T09:00:00.000Z']);
@@ -74,7 +74,7 @@ test('L7: an overdue reminder stays on Home until it is done or put off', async 
   await expect(text(page, 'Coming up (1)')).toBeVisible();
   await expect(page.getByRole('main')).toHaveCount(1);
   expect(await accessibilityFaults(page)).toEqual([]);
-  await tap(page, 'Change reminder: Zoë Hart');
+  await tap(page, 'Edit reminder: Zoë Hart');
   await tap(page, 'Delete reminder');
   await tap(page.getByRole('alertdialog'), 'Delete');
   await expect(text(page, 'No reminders')).toBeVisible();

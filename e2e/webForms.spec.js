@@ -35,7 +35,7 @@ test('an enquiry sent without JavaScript reaches the person who is clocked in', 
   await clockIn(colleague);
   const page = await openApp(admin, { permissions });
   await openFromMore(page, 'Web forms');
-  await tap(page, 'Make a form');
+  await tap(page, 'Add a web form');
   await fillIn(page, { Heading: 'Get a quote' });
   await choose(page, 'Leads go to', 'Sales');
   await tap(page, 'Save');

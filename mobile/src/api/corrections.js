@@ -4,7 +4,8 @@ import { useWrite } from './useWrite.js';
 
 const changes = ['attendance.changed'];
 
-export const useWaitingCorrections = () => useResource('/clock-corrections/waiting', { live });
+export const useWaitingCorrections = (enabled) =>
+  useResource('/clock-corrections/waiting', { live, enabled });
 
 export const useUnresolved = (enabled) =>
   usePagedList('/clock-corrections/unresolved', { live, enabled });

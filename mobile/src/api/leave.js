@@ -26,8 +26,8 @@ export const useLeaveApprovals = () =>
   });
 
 /** The `total` of requests that wait for the signed-in person, and the most urgent in `items`. */
-export const useFirstLeaveApproval = () =>
-  useResource('/leave-approvals', { params: { limit: 1 }, live });
+export const useFirstLeaveApproval = (enabled) =>
+  useResource('/leave-approvals', { params: { limit: 1 }, live, enabled });
 
 export const useLeaveCalendar = (params) => useResource('/leave-calendar', { params, live });
 

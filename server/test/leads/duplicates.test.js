@@ -70,7 +70,7 @@ test('merging keeps both timelines, the reminders and every detail', async (t) =
     [kept.id],
   );
   assert.deepEqual(await leadNoticesOf(outsider), [
-    "Ada Admin merged your lead Zoe H into a colleague's.",
+    'Ada Admin merged your lead Zoe H into a colleague’s.',
   ]);
 });
 

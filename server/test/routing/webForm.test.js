@@ -36,7 +36,7 @@ test('only an Admin manages forms, in their own organisation, and each change is
     (await admin.get('/audit-log?limit=3')).items.map(({ text }) => text),
     [
       'Deleted the web form Get a quote',
-      'Switched off the web form Get a quote',
+      'Turned off the web form Get a quote',
       'Added the web form Fair',
     ],
   );

@@ -42,7 +42,7 @@ export default function CalendarLegend({ days }) {
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
-  legend: { justifyContent: 'center', rowGap: spacing.xs },
+  legend: { rowGap: spacing.xs },
   swatch: {
     width: 16,
     height: 16,

@@ -14,7 +14,7 @@ export default function ReasonTabs({ summary, value, onChange }) {
   if (reasons.length === 0) return null;
   const options = ['any', ...reasons].map((reason) => ({
     value: reason,
-    label: `${t(`reasons.${reason}`)} · ${format.number(counts[reason])}`,
+    label: `${t(`reasons.${reason}`)} (${format.number(counts[reason])})`,
   }));
   return (
     <>

@@ -14,7 +14,7 @@ import { describeChange } from './describeChange.js';
 import PersonDayRow from './PersonDayRow.js';
 import RejectRequestSheet from './RejectRequestSheet.js';
 
-const TONES = { pending: 'info', approved: 'success', rejected: 'danger', cancelled: 'neutral' };
+const TONES = { pending: 'warning', approved: 'success', rejected: 'danger', cancelled: 'neutral' };
 
 export default function RequestCard({ request, withPerson }) {
   const { t } = useTranslation('corrections');

@@ -11,12 +11,14 @@ export default function FigureRow({ label, value, dot, variant = 'strong', onPre
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
       <Row>
         {dot && <Icon name="ellipse" size={12} color={dot} />}
-        <Text numberOfLines={2} style={styles.label}>
-          {label}
-        </Text>
-        <Text variant={variant} style={styles.value}>
-          {value}
-        </Text>
+        <Row wrap style={styles.words}>
+          <Text numberOfLines={2} style={styles.label}>
+            {label}
+          </Text>
+          <Text variant={variant} style={styles.value}>
+            {value}
+          </Text>
+        </Row>
         <Icon name="chevron-forward" size={16} />
       </Row>
       {children}
@@ -25,7 +27,9 @@ export default function FigureRow({ label, value, dot, variant = 'strong', onPre
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.target, justifyContent: 'center', gap: spacing.xs },
-  label: { flex: 1 },
-  value: { maxWidth: '70%', textAlign: 'right' },
+  row: { minHeight: sizes.target, justifyContent: 'center' },
+  words: { flex: 1, rowGap: 0, paddingVertical: spacing.xs },
+  // A value that would leave the label less room than this drops below it.
+  label: { flexGrow: 1, flexBasis: 72, minWidth: 0 },
+  value: { flexShrink: 1 },
 });

@@ -44,7 +44,7 @@ export default function LeadRow({ lead, now, checked, ...press }) {
           <Avatar name={lead.name} />
         )}
         <Stack grow>
-          <Row align="flex-start">
+          <Row wrap align="flex-start" style={styles.heading}>
             <Text variant="strong" numberOfLines={2} style={styles.name}>
               {lead.name}
             </Text>
@@ -75,6 +75,8 @@ const useStyles = themedStyles(({ colors, spacing }) => ({
   card: { paddingVertical: spacing.md },
   checked: { borderColor: colors.tones.primary.text },
   tick: { width: 42, textAlign: 'center' },
-  name: { flex: 1 },
+  heading: { rowGap: 0 },
+  // A value that would leave the name less room than this drops below it.
+  name: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
   chips: { marginTop: spacing.xs },
 }));

@@ -12,7 +12,7 @@ const LOOKS = {
   note: { icon: 'chatbox-outline', tone: 'info' },
   call: { icon: 'call-outline', tone: 'info' },
   reminder_done: { icon: 'checkmark-done', tone: 'success' },
-  edited: { icon: 'pencil-outline', tone: 'neutral' },
+  edited: { icon: 'create-outline', tone: 'neutral' },
   merged: { icon: 'git-merge-outline', tone: 'neutral' },
 };
 

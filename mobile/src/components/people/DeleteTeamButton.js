@@ -18,7 +18,7 @@ export default function DeleteTeamButton({ team }) {
 
   return (
     <Button
-      variant="soft"
+      variant="plain"
       tone="danger"
       icon="trash-outline"
       label={t('teams.delete')}

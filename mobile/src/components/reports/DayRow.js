@@ -25,7 +25,7 @@ export default function DayRow({ row, onPress }) {
       leading={<Avatar name={row.name} />}
       title={row.name}
       detail={facts.filter(Boolean).join(' · ')}
-      trailing={row.status && <DayStatusChip status={row.status} />}
+      trailing={Boolean(row.status) && <DayStatusChip status={row.status} />}
       onPress={onPress}
     >
       {row.unresolved > 0 && (

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import AnnouncementsCard from '../../components/announcements/AnnouncementsCard.js';
-import AttentionCard from '../../components/attention/AttentionCard.js';
-import CorrectionsCard from '../../components/corrections/CorrectionsCard.js';
+import WaitingCard from '../../components/home/WaitingCard.js';
 import UnsentBanner from '../../components/leads/UnsentBanner.js';
-import LeaveApprovalsCard from '../../components/leave/LeaveApprovalsCard.js';
 import ChecklistCard from '../../components/people/ChecklistCard.js';
 import RemindersCard from '../../components/reminders/RemindersCard.js';
 import ClockCard from '../../components/clock/ClockCard.js';
@@ -23,9 +21,7 @@ export default function HomeScreen() {
       <ClockCard />
       <UnsentBanner />
       {isAdmin && <ChecklistCard />}
-      {isManager && <LeaveApprovalsCard />}
-      {isManager && <CorrectionsCard />}
-      <AttentionCard />
+      <WaitingCard />
       {isManager && <TeamTodayCard />}
       <RemindersCard />
       <AnnouncementsCard />

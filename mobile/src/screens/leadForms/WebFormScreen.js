@@ -18,7 +18,7 @@ export default function WebFormScreen({ navigation, route }) {
       title={t('one')}
       actions={
         query.data && (
-          <IconButton icon="pencil-outline" label={t('edit')} onPress={() => setEditing(true)} />
+          <IconButton icon="create-outline" label={t('edit')} onPress={() => setEditing(true)} />
         )
       }
     >

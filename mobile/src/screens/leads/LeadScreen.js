@@ -14,7 +14,7 @@ export default function LeadScreen({ navigation, route }) {
   return (
     <Screen
       title={t('one')}
-      actions={isShown && <IconButton icon="pencil" label={t('edit')} onPress={edit} />}
+      actions={isShown && <IconButton icon="create-outline" label={t('edit')} onPress={edit} />}
     >
       <QueryState query={query}>
         {(lead) => <LeadCards key={route.params.id} lead={lead} />}

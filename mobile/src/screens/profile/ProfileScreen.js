@@ -13,6 +13,7 @@ export default function ProfileScreen({ navigation }) {
       <Button
         variant="plain"
         tone="danger"
+        icon="trash-outline"
         label={t('deletion.title')}
         onPress={() => navigation.navigate('DeleteAccount')}
       />
