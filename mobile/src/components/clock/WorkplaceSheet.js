@@ -35,6 +35,7 @@ export default function WorkplaceSheet({ workplace, onClose }) {
         <Button
           variant="plain"
           tone="danger"
+          icon="trash-outline"
           label={t('workplaces.delete')}
           busy={remove.isPending}
           onPress={askToDelete}

@@ -21,6 +21,7 @@ export default function DeleteWebFormButton({ webForm: { id, name }, onDeleted }
     <Button
       variant="plain"
       tone="danger"
+      icon="trash-outline"
       label={t('delete.action')}
       busy={remove.isPending}
       onPress={deleteIfSure}

@@ -11,7 +11,7 @@ export default function PipelineCard({ report, basis, onOpen }) {
   return (
     <FigureCard title={t('pipeline')} basis={basis}>
       <FigureRow
-        variant="figure"
+        variant="title"
         label={t('total')}
         value={format.money(report.pipelineValue)}
         onPress={() => onOpen(t('openLeads'), { kind: 'open' })}
