@@ -77,10 +77,10 @@ test('each change to a balance or the policy is in the audit log', async (t) => 
     [
       ['Approved annual leave for Eve Evans from Mar 8, 2027 to Mar 9, 2027. Days taken: 2', null],
       ['Revoked annual leave for Eve Evans on Mar 9, 2027. Days returned: 1', 'Back early'],
-      ['Changed leave days a year for Eve Evans from 20 to 25, starting in 2027.', null],
+      ['Changed leave days a year for Eve Evans from 20 to 25, starting in 2027', null],
       ['Adjusted the 2027 leave balance of Eve Evans from 24 to 25', 'Trade fair'],
       [
-        'Changed the leave policy from 2027 on. Most days carried over: 5 (was 0). First year: in full (was in full).',
+        'Changed the leave policy from 2027 on. Most days carried over: 5 (was 0). First year: in full (was in full)',
         null,
       ],
     ],
