@@ -2,7 +2,6 @@ import App from '@punchline/mobile/App.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { alerts } from './alerts.js';
 import { onBackButton } from './backButton.js';
 import DatePicker from './DatePicker.js';
@@ -11,9 +10,6 @@ import { location } from './location.js';
 import { watchNetwork } from './network.js';
 import { pickFile } from './pickFile.js';
 import { shareFile } from './shareFile.js';
-
-// As on a phone, screens that are not in front leave the page.
-enableScreens();
 
 const services = {
   storage: AsyncStorage,
