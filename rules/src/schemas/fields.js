@@ -43,6 +43,8 @@ function readTypedNumber(value) {
 /** A small number, or the text of one from a keyboard with a decimal point or comma. */
 export const typedNumber = (schema) => z.preprocess(readTypedNumber, schema);
 
+export const year = typedNumber(z.int().min(1970).max(2199));
+
 export const page = {
   limit: typedNumber(z.int().min(1).max(200)).default(50),
   cursor: z.string().max(2000).optional(),

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { clientId, date, name, page, text, typedNumber } from './fields.js';
-
-const year = typedNumber(z.int().min(1970).max(2199));
+import { clientId, date, name, page, text, year } from './fields.js';
 
 const holiday = z.object({ date, name });
 

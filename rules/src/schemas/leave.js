@@ -11,6 +11,7 @@ import {
   saying,
   text,
   typedNumber,
+  year,
 } from './fields.js';
 
 export const LEAVE_TYPES = ['annual', 'sick', 'unpaid'];
@@ -22,7 +23,6 @@ export const HANDOVERS = [...OWN_HANDOVERS, 'colleague'];
 const MOST_DAYS = 366;
 const LONGEST_REASON = 1000;
 
-const year = typedNumber(z.int().min(1970).max(2199));
 const daysFrom = (least) =>
   typedNumber(
     z

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { date, name, optional, requiredText, timeOfDay, typedNumber } from './fields.js';
 
-export const DEFAULT_GRACE_MINUTES = 10;
-export const DEFAULT_LEAVE_DAYS = 20;
+const DEFAULT_GRACE_MINUTES = 10;
+const DEFAULT_LEAVE_DAYS = 20;
 
 const letterCode = (length) =>
   z

@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '@punchline/rules/time';
 import { sql } from '../db/sql.js';
 
-export const SESSION_IDLE_LIMIT = 60 * DAY;
+const SESSION_IDLE_LIMIT = 60 * DAY;
 
 const hashOf = (token) => hash('sha256', token, 'base64url');
 
