@@ -13,9 +13,13 @@ function storeNotice({ db, clock }, { refId, actorId }, notice) {
     at: clock(),
   };
   const others = notice.to.filter((userId) => userId !== actorId);
+  // Worded once for each language, and only when someone is there to hear it.
+  const wordings = {};
+  const wordedIn = (language) =>
+    (wordings[language] ??= presentNotification(shared, translatorFor(language)));
   return activeRecipients(db, others).map(({ id: userId, language }) => {
-    const row = { ...shared, userId, id: randomUUID() };
-    return [userId, { ...row, id: storeNotification(db, row), language }];
+    const id = storeNotification(db, randomUUID(), userId, shared);
+    return [userId, () => ({ ...wordedIn(language), id, userId })];
   });
 }
 
@@ -30,8 +34,7 @@ export function publish(context, change) {
   context.afterCommit(() => {
     for (const userId of new Set([...viewers, ...stored.keys()])) {
       if (!context.live.isConnected(userId)) continue;
-      const row = stored.get(userId);
-      const notification = row ? presentNotification(row, translatorFor(row.language)) : null;
+      const notification = stored.get(userId)?.() ?? null;
       context.live.send(userId, { event, refId, notification });
     }
   });

@@ -1,17 +1,17 @@
 import { sql } from '../db/sql.js';
 
 /** A notice with a `groupKey` replaces the person's earlier one of that group. Gives the row's id. */
-export const storeNotification = (db, row) =>
+export const storeNotification = (db, id, userId, notice) =>
   sql(
     db,
     `INSERT INTO notifications (id, userId, kind, refId, textKey, params, groupKey, at)
-     VALUES (@id, @userId, @kind, @refId, @textKey, @params, @groupKey, @at)
+     VALUES (?, ?, @kind, @refId, @textKey, @params, @groupKey, @at)
      ON CONFLICT (groupKey, userId) WHERE groupKey IS NOT NULL
      DO UPDATE SET refId = @refId, textKey = @textKey, params = @params, at = @at, read = 0
      RETURNING id`,
   )
     .pluck()
-    .get(row);
+    .get(id, userId, notice);
 
 export const activeRecipients = (db, userIds) =>
   sql(

@@ -2,6 +2,8 @@ import { Worker } from 'node:worker_threads';
 import { ApiError } from '../http/errors.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
+// Left alone, each worker's space for short-lived objects grows to 48 MB.
+const resourceLimits = { maxYoungGenerationSizeMb: 12 };
 
 /** A worker with a read-only connection. It starts with a job, and ends after `idleMs` without one. */
 export function createReportThread(databasePath, idleMs) {
@@ -19,7 +21,7 @@ export function createReportThread(databasePath, idleMs) {
   function start() {
     const jobs = new Map();
     let crash = new Error('The report worker stopped');
-    const worker = new Worker(WORKER, { workerData: { databasePath } })
+    const worker = new Worker(WORKER, { workerData: { databasePath }, resourceLimits })
       .on('message', ({ jobId, result, refusal, error }) => {
         const { resolve, reject } = jobs.get(jobId);
         jobs.delete(jobId);
