@@ -1,10 +1,12 @@
 import pino from 'pino';
+import { createSharedCommits } from './db/sharedCommits.js';
 import { createTransactions } from './db/transactions.js';
 import { createLiveHub } from './live/hub.js';
 
 /** What every service is handed first. Background work ends when `stopping` is aborted. */
 export function createContext({ db, clock, mailer, reports, settings }) {
   const shutdown = new AbortController();
+  const { transaction, afterCommit } = createTransactions(db);
   return {
     db,
     clock,
@@ -15,6 +17,8 @@ export function createContext({ db, clock, mailer, reports, settings }) {
     runReport: (report, query) => reports.run(report, query, clock()),
     stopping: shutdown.signal,
     stop: () => shutdown.abort(),
-    ...createTransactions(db),
+    transaction,
+    sharedTransaction: createSharedCommits(db, transaction),
+    afterCommit,
   };
 }

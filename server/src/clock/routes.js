@@ -21,6 +21,6 @@ export const clockRoutes = [
     method: 'POST',
     path: '/clock-events',
     body: clockEventSchema,
-    handle: ({ context, actor, body }) => createdOnce(recordClockEvent(context, actor, body)),
+    handle: ({ context, actor, body }) => recordClockEvent(context, actor, body).then(createdOnce),
   },
 ];

@@ -58,7 +58,7 @@ function storeQueued(context, calendar, event, orgId) {
 }
 
 export const recordClockEvent = (context, actor, tap) =>
-  context.transaction(() => {
+  context.sharedTransaction(() => {
     const { db } = context;
     const now = context.clock();
     const calendar = loadCalendar(db, actor.orgId, now);

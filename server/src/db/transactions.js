@@ -13,7 +13,8 @@ export function createTransactions(db) {
       try {
         return runAtomically(work);
       } catch (error) {
-        waiting.length = waitingBefore;
+        // A storage fault in an inner transaction can roll back the outer ones too.
+        waiting.splice(db.inTransaction ? waitingBefore : 0);
         throw error;
       } finally {
         runWaiting();
