@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { MANAGERS } from '@punchline/rules/schemas/people';
 import { announce } from '../leads/notices.js';
 import { storeLeads } from '../leads/store.js';
-import { peopleInScope } from '../scope.js';
+import { isInScope } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
-import { activeUserIds, findUser } from '../users/queries.js';
+import { findUser, findUsers } from '../users/queries.js';
 import { importedByOwner } from './leadQueries.js';
 import { announceImport, ownerNotices } from './notices.js';
 import {
@@ -19,14 +19,16 @@ import { markKnownLeads, scanFile } from './scan.js';
 import { loadFile } from './storedFile.js';
 
 // A clock-in may have to wait for one chunk. Smaller ones would slow the import with their commits.
-const CHUNK_ROWS = 50;
+const CHUNK_ROWS = 64;
 
 /** Statuses and people can change while a long import runs. Their rows then take the defaults. */
 function placeLeads(db, record, importer, leads) {
   const statuses = statusesOf(db, record.orgId);
   const firstOpen = statuses.find(({ kind }) => kind === 'open');
-  const inScope = new Set(peopleInScope(db, importer));
-  const active = new Set(activeUserIds(db, record.orgId));
+  const named = new Set(leads.map(({ ownerId }) => ownerId));
+  const owners = findUsers(db, [...named]).filter(
+    ({ id, active }) => active && isInScope(db, importer, id),
+  );
   // Ids that start alike share index pages, which leaves far less to write for each chunk.
   const idPrefix = randomUUID().slice(0, 6);
   return leads.map(({ statusId, ownerId, ...lead }) => ({
@@ -36,7 +38,7 @@ function placeLeads(db, record, importer, leads) {
     createdBy: importer.id,
     importId: record.id,
     statusId: statuses.some(({ id }) => id === statusId) ? statusId : firstOpen.id,
-    ownerId: inScope.has(ownerId) && active.has(ownerId) ? ownerId : importer.id,
+    ownerId: owners.some(({ id }) => id === ownerId) ? ownerId : importer.id,
   }));
 }
 

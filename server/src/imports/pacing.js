@@ -1,7 +1,7 @@
 // An import shares the database and the main thread with clock-ins, so it works in short turns.
 import { setTimeout } from 'node:timers/promises';
 
-const PAUSE_MS = 2;
+const PAUSE_MS = 1;
 
 /** Lets waiting requests through. Throws once the server is stopping. */
 export const pause = (context) => setTimeout(PAUSE_MS, null, { signal: context.stopping });

@@ -10,13 +10,14 @@ import { presentLeads } from './present.js';
 // However a number is written, and whatever the organisation's country becomes, it ends the same.
 const PHONE_ENDING = 6;
 
-/** What a lead is looked up by. */
-export const keysOf = (lead) => ({
-  searchText: searchTextOf(lead),
+const contactKeysOf = (lead) => ({
   nameKey: fold(lead.name),
   phoneKey: lead.phone ? digitsOf(lead.phone).slice(-PHONE_ENDING) : null,
   emailKey: lead.email ? lead.email.toLowerCase() : null,
 });
+
+/** What a lead is looked up by. */
+export const keysOf = (lead) => ({ searchText: searchTextOf(lead), ...contactKeysOf(lead) });
 
 function isSamePhone(db, orgId, one, other) {
   if (digitsOf(one) === digitsOf(other)) return true;
@@ -38,7 +39,7 @@ const IN_REACH = `deleted = 0 AND orgId = @orgId
   AND (@ownerIds IS NULL OR ownerId IN (SELECT value FROM json_each(@ownerIds)))`;
 
 const valuesFor = (orgId, lead, { ownerIds } = {}) => ({
-  ...keysOf(lead),
+  ...contactKeysOf(lead),
   orgId,
   ownerIds: ownerIds && JSON.stringify(ownerIds),
 });
@@ -58,9 +59,9 @@ export function findSameLead(db, orgId, lead, reach) {
   return sql(
     db,
     `SELECT * FROM leads INDEXED BY leadsWithoutContact
-     WHERE searchText = @searchText AND phoneKey IS NULL AND emailKey IS NULL AND ${IN_REACH}
+     WHERE searchText = ? AND phoneKey IS NULL AND emailKey IS NULL AND ${IN_REACH}
      ORDER BY seq DESC`,
-  ).get(valuesFor(orgId, lead, reach));
+  ).get(searchTextOf(lead), valuesFor(orgId, lead, reach));
 }
 
 /** The leads in the actor's scope that have this email or this phone, whatever their names. */

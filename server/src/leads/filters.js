@@ -1,11 +1,13 @@
 import { addDays } from '@punchline/rules/time';
 import { CONDITIONS as ATTENTION, attentionValues } from '../attention/conditions.js';
 import { loadCalendar } from '../calendar/calendar.js';
+import { sql } from '../db/sql.js';
 import { peopleInScope, isInScope, seesEveryone } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
 import { hasFewerCandidatesThan, parseSearch } from './searchIndex.js';
 
 const RARE_SEARCH = 200;
+const FEW_LEADS = 2000;
 
 const CONDITIONS = {
   ownerId: 'leads.ownerId = @ownerId',
@@ -69,8 +71,15 @@ function narrowestIndex(values) {
   return has('source') ? using('leadsBySource') : null;
 }
 
+const ownsFewLeads = (db, ownerId) =>
+  !sql(
+    db,
+    'SELECT 1 FROM leads INDEXED BY leadsByOwner WHERE ownerId = ? AND deleted = 0 LIMIT 1 OFFSET +?',
+  ).get(ownerId, FEW_LEADS);
+
 function startingPoint(db, values, search) {
   const index = narrowestIndex(values);
+  if (search && index && values.ownerId && ownsFewLeads(db, values.ownerId)) return index;
   // A common term soon fills a page from any other index, and a rare one would never do so.
   if (search && index && hasFewerCandidatesThan(db, search, RARE_SEARCH))
     return { ...index, from: SEARCH_FIRST.from };

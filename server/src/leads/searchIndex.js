@@ -39,7 +39,7 @@ export function parseSearch(typed) {
 }
 
 export const hasFewerCandidatesThan = (db, { match }, count) =>
-  !sql(db, 'SELECT 1 FROM leadSearch WHERE leadSearch MATCH ? LIMIT 1 OFFSET ?').get(match, count);
+  !sql(db, 'SELECT 1 FROM leadSearch WHERE leadSearch MATCH ? LIMIT 1 OFFSET +?').get(match, count);
 
 export const unindexLeads = (db, seqs) =>
   sql(db, 'DELETE FROM leadSearch WHERE rowid IN (SELECT value FROM json_each(?))').run(
