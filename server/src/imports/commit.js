@@ -7,6 +7,7 @@ import { statusesOf } from '../statuses/queries.js';
 import { findUser, findUsers } from '../users/queries.js';
 import { importedByOwner } from './leadQueries.js';
 import { announceImport, ownerNotices } from './notices.js';
+import { pause } from './pacing.js';
 import {
   addToCounts,
   findDraft,
@@ -20,6 +21,8 @@ import { loadFile } from './storedFile.js';
 
 // A clock-in may have to wait for one chunk. Smaller ones would slow the import with their commits.
 const CHUNK_ROWS = 64;
+// Left to SQLite, a checkpoint runs on the end of a chunk and doubles that wait.
+const CHUNKS_A_CHECKPOINT = 3;
 
 /** Statuses and people can change while a long import runs. Their rows then take the defaults. */
 function placeLeads(db, record, importer, leads) {
@@ -87,9 +90,13 @@ export async function storeRemainingRows(context, id) {
       chunkRows: CHUNK_ROWS,
       skip: record.created + record.duplicates + record.invalid,
     };
-    await scanFile(context, findUser(db, record.userId), job, (rows) =>
-      storeChunk(context, record, rows),
-    );
+    let chunks = 0;
+    await scanFile(context, findUser(db, record.userId), job, async (rows) => {
+      storeChunk(context, record, rows);
+      if (++chunks % CHUNKS_A_CHECKPOINT > 0) return;
+      await pause(context);
+      db.pragma('wal_checkpoint(PASSIVE)');
+    });
     finish(context, record, 'done');
   } catch (error) {
     if (!context.stopping.aborted) finish(context, record, 'failed');

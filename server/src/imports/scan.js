@@ -34,7 +34,7 @@ export const scanFile = (context, importer, job, onRows) =>
         signal: context.stopping,
       });
       if (refusal) throw new ApiError(refusal.status, refusal.key, refusal);
-      onRows(rows);
+      await onRows(rows);
       await pause(context);
       if (layout) return layout;
     }
