@@ -1,5 +1,4 @@
 import { MINUTE } from '@punchline/rules/time';
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useOnline } from '../hooks/useOnline.js';
@@ -66,8 +65,7 @@ export function useLeadPages(filters, options) {
  */
 export function useLeads(filters) {
   const { isManager } = useSession();
-  // A list behind another screen catches up once, when it is shown again.
-  const query = useLeadPages(filters, { subscribed: useIsFocused() });
+  const query = useLeadPages(filters);
   const own = useOwnLeads();
   const { entries } = useOutbox('leads');
   const isOnline = useOnline();

@@ -20,12 +20,12 @@ import { useDuplicateCheck } from './useDuplicateCheck.js';
 export default function LeadForm({ title, lead, start, draft, onSaved }) {
   const { t } = useTranslation('leads');
   const { user, organisation } = useSession();
-  const format = useFormat();
+  const decimalMark = useFormat().number(1.5)[1];
   const confirmDiscard = useConfirmDiscard();
-  const [original] = useState(() => toFormValues(lead ?? start));
+  const [original] = useState(() => toFormValues(lead ?? start, decimalMark));
   const [isRestored, setRestored] = useState(() => Object.keys(draft.read().typed).length > 0);
   const [schema] = useState(() =>
-    newLeadSchemaFor({ decimalMark: format.number(1.5)[1], currency: organisation.currency }),
+    newLeadSchemaFor({ decimalMark, currency: organisation.currency }),
   );
   const form = useSchemaForm(schema, { ...original, ...draft.read().typed });
   const { isSubmitting } = useFormState({ control: form.control });

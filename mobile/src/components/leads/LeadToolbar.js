@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes } from '../../constants/layout.js';
 import IconButton from '../ui/IconButton.js';
 import Row from '../ui/Row.js';
@@ -13,11 +13,6 @@ export default function LeadToolbar({ filtering, tabs }) {
   const { t } = useTranslation('leads');
   const [isOpen, setOpen] = useState(false);
   const { preset, chosen, choose, search, setSearch } = filtering;
-
-  function openFilters() {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
 
   return (
     <>
@@ -36,7 +31,7 @@ export default function LeadToolbar({ filtering, tabs }) {
           label={t('filters.title')}
           badge={[chosen.ownerId, chosen.source].filter(Boolean).length}
           style={styles.filters}
-          onPress={openFilters}
+          onPress={() => setOpen(true)}
         />
       </Row>
       {tabs}

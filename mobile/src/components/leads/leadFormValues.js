@@ -1,13 +1,13 @@
 import { writeMoney } from '@punchline/rules/money';
 import { leadCalls } from '../../api/leadWrites.js';
 
-export const toFormValues = (lead) => ({
+export const toFormValues = (lead, decimalMark) => ({
   name: lead.name ?? '',
   company: lead.company ?? '',
   phone: lead.phone ?? '',
   email: lead.email ?? '',
   source: lead.source ?? 'other',
-  value: lead.value == null ? '' : writeMoney(lead.value),
+  value: lead.value == null ? '' : writeMoney(lead.value).replace('.', decimalMark),
   statusId: lead.statusId,
   lostReason: lead.lostReason ?? '',
   ownerId: lead.ownerId,
