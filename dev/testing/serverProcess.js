@@ -5,11 +5,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { projectPath } from '../expo.js';
 
+const folders = [];
+process.once('exit', () => {
+  for (const folder of folders) rmSync(folder, { recursive: true, force: true });
+});
+
 /** A folder that is removed when this process ends. */
 export function temporaryFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'punchline-'));
-  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  folders.push(mkdtempSync(path.join(tmpdir(), 'punchline-')));
+  return folders.at(-1);
 }
 
 // Run from the database's folder, a program finds no .env of the developer's own.

@@ -58,6 +58,8 @@ CREATE VIRTUAL TABLE leadSearch USING fts5 (
   content = '',
   contentless_delete = 1
 );
+-- Merging its parts half as eagerly speeds up an import, and a search barely notices.
+INSERT INTO leadSearch (leadSearch, rank) VALUES ('automerge', 8);
 -- Reading newest first decodes a whole page for each term, so pages are kept small.
 INSERT INTO leadSearch (leadSearch, rank) VALUES ('pgsz', 990);
 

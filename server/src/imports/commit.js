@@ -20,7 +20,7 @@ import { markKnownLeads, scanFile } from './scan.js';
 import { loadFile } from './storedFile.js';
 
 // A clock-in may have to wait for one chunk. Smaller ones would slow the import with their commits.
-const CHUNK_ROWS = 64;
+const CHUNK_ROWS = 80;
 // Left to SQLite, a checkpoint runs on the end of a chunk and doubles that wait.
 const CHUNKS_A_CHECKPOINT = 3;
 

@@ -31,8 +31,9 @@ const sharesContact = (db, row, { phone, email }) =>
 
 const withContact = (condition) => `
   SELECT * FROM leads INDEXED BY leadsByEmail WHERE emailKey = @emailKey AND ${condition}
-  UNION
-  SELECT * FROM leads INDEXED BY leadsByPhone WHERE phoneKey = @phoneKey AND ${condition}
+  UNION ALL
+  SELECT * FROM leads INDEXED BY leadsByPhone
+    WHERE phoneKey = @phoneKey AND (emailKey = @emailKey) IS NOT TRUE AND ${condition}
   ORDER BY seq DESC`;
 
 const IN_REACH = `deleted = 0 AND orgId = @orgId

@@ -17,18 +17,6 @@ export const findLeads = (db, ids) =>
     withIds(ids),
   );
 
-/** Gives the new row's `seq`. */
-export const insertLead = (db, row) =>
-  sql(
-    db,
-    `INSERT INTO leads (id, orgId, name, company, phone, email, source, valueMilli, statusId,
-       ownerId, notes, closedAt, lostReason, firstContactAt, createdBy, clientId, importId,
-       createdAt, updatedAt, searchText, nameKey, phoneKey, emailKey)
-     VALUES (@id, @orgId, @name, @company, @phone, @email, @source, @valueMilli, @statusId,
-       @ownerId, @notes, @closedAt, @lostReason, @firstContactAt, @createdBy, @clientId, @importId,
-       @createdAt, @updatedAt, @searchText, @nameKey, @phoneKey, @emailKey)`,
-  ).run(row).lastInsertRowid;
-
 export const updateDetails = (db, row) =>
   sql(
     db,

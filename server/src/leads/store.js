@@ -5,7 +5,8 @@ import { cancelReminders } from '../reminders/handover.js';
 import { statusesOf } from '../statuses/queries.js';
 import { insertActivities } from './activities.js';
 import { keysOf } from './duplicates.js';
-import { insertLead, markDeleted, updateDetails, withOpenReminders } from './queries.js';
+import { insertLeads } from './insert.js';
+import { markDeleted, updateDetails, withOpenReminders } from './queries.js';
 import { indexLeads, unindexLeads } from './searchIndex.js';
 
 const CREATED = { key: 'leads:timeline.created' };
@@ -49,8 +50,10 @@ export const storeLeads = (context, leads, origin = CREATED) =>
     const now = context.clock();
     const [{ orgId, createdBy }] = leads;
     const kinds = new Map(statusesOf(db, orgId).map(({ id, kind }) => [id, kind]));
-    const rows = leads.map((lead) => toRow(lead, kinds.get(lead.statusId) === 'open', now));
-    for (const row of rows) row.seq = insertLead(db, row);
+    const rows = insertLeads(
+      db,
+      leads.map((lead) => toRow(lead, kinds.get(lead.statusId) === 'open', now)),
+    );
     indexLeads(db, rows);
     const ids = rows.map((row) => row.id);
     insertActivities(db, ids, { ...origin, userId: createdBy, type: 'created', at: now });
