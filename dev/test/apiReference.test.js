@@ -7,15 +7,13 @@ import { declaredFields, routesByName } from '../testing/routes/fields.js';
 const read = (file) => readFileSync(projectPath(file), 'utf8');
 const reference = read('docs/api.md');
 
-const rows = reference
-  .split(/^## /m)
-  .flatMap((section) =>
-    [...section.matchAll(/^\| `([A-Z]+ \S+)` +\| (.+?) +\|/gm)].map(([, name, who]) => ({
-      name,
-      who,
-      section,
-    })),
-  );
+const rows = reference.split(/^## /m).flatMap((section) =>
+  [...section.matchAll(/^\| `([A-Z]+ \S+)` +\| (.+?) +\|/gm)].map(([, name, who]) => ({
+    name,
+    who,
+    section,
+  })),
+);
 
 test('the reference has one row for each route, and no other', () => {
   assert.deepEqual(rows.map(({ name }) => name).sort(), [...routesByName.keys()].sort());

@@ -47,14 +47,12 @@ export function describeFollowUps(context, calendar, viewer, request) {
     count: followUps.length,
     leadCount: ownLeadIds(followUps, request.userId).length,
     returnDate: followUps.length > 0 ? returnDateOf(context.db, calendar, request) : null,
-    items: followUps
-      .slice(0, MOST_LISTED)
-      .map(({ id, leadId, leadName, note, dueAt }) => ({
-        id,
-        leadId,
-        leadName,
-        note,
-        dueAt: toIso(dueAt),
-      })),
+    items: followUps.slice(0, MOST_LISTED).map(({ id, leadId, leadName, note, dueAt }) => ({
+      id,
+      leadId,
+      leadName,
+      note,
+      dueAt: toIso(dueAt),
+    })),
   };
 }
