@@ -70,3 +70,9 @@ test('a render error shows a way back', async ({ openApp, company }) => {
   await tap(page, 'Go back');
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
 });
+
+test('Back from a screen that a link opened shows Home', async ({ openApp, company }) => {
+  const page = await openApp(company.employee, { path: '/notifications' });
+  await tap(page, 'Back');
+  await expect(button(page, 'Clock in')).toBeVisible();
+});

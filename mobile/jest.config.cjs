@@ -10,6 +10,8 @@ module.exports = {
     './test/support/setup.js',
     './test/support/hermes.js',
   ],
+  // A handle left open by a test would otherwise hang a run that has a single worker.
+  forceExit: true,
   testTimeout: 60_000,
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}`),

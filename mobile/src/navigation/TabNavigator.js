@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useSession } from '../store/SessionContext.js';
 import { routesFor } from './routes.js';
 import TabBar from './TabBar.js';
@@ -8,18 +10,25 @@ const Tab = createBottomTabNavigator();
 
 // In a browser a covered tab would still take keyboard focus. It is hidden rather than removed,
 // because a list with no size draws all of its rows.
-const screenOptions = ({ navigation }) => ({
-  headerShown: false,
-  sceneStyle: !navigation.isFocused() && { visibility: 'hidden' },
-});
+function TabScene({ children }) {
+  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+}
+
+const inScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 export default function TabNavigator() {
   const { user } = useSession();
   return (
-    <Tab.Navigator screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={inScene}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {routesFor(user, tabs).map(({ name, icon, component }) => (
         <Tab.Screen key={name} name={name} component={component} options={{ icon }} />
       ))}
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ scene: { flex: 1 }, covered: { visibility: 'hidden' } });
