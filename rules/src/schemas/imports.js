@@ -14,6 +14,7 @@ export const IMPORT_FIELDS = [
   'company',
   'subject',
   'phone',
+  'countryCode',
   'email',
   'source',
   'value',

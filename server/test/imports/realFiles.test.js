@@ -175,6 +175,16 @@ test('a file saved by Excel on Windows keeps its accents', async () => {
   assert.deepEqual(leads, EXPECTED['spanish.csv']);
 });
 
+test('a file that is not Unicode shows one of its accented words, however far down', async () => {
+  const text = `Nombre,Teléfono\n${'Ann Lee,\n'.repeat(50)}Ana Muñoz,\nBo Yang,\n`;
+  const wordIn = async (encoding) => (await read(iconv.encode(text, encoding))).wordToCheck;
+  assert.equal(await wordIn('windows-1252'), 'Muñoz');
+  assert.equal(await wordIn('macintosh'), 'Mu–oz');
+  assert.equal(await wordIn('utf-8'), undefined);
+  assert.equal(await wordIn('utf-16'), undefined);
+  assert.equal((await read('Name\nAnn Lee')).wordToCheck, undefined);
+});
+
 test('every row that is not a lead is accounted for', async () => {
   const { refused, skipped } = await read(fixture('hand-typed.csv'));
   assert.deepEqual(refused, ['7 imports:causes.repeat', '8 validation:phone']);
@@ -188,7 +198,7 @@ test('a lone accent after pages of English is read as it was saved', async () =>
   const english = 'John Smith,he wants a quote for the kitchen and the hall\n'.repeat(4000);
   for (const name of ['Zoë Hart', 'Tom O’Neil']) {
     for (const encoding of ['utf-8', 'windows-1252']) {
-      const rows = readText(iconv.encode(`Name,Notes\n${english}${name},\n`, encoding));
+      const { rows } = readText(iconv.encode(`Name,Notes\n${english}${name},\n`, encoding));
       assert.equal(rows.at(-1).cells[0], name, encoding);
     }
   }
@@ -202,7 +212,7 @@ test('any list of accented names is read as it was saved', () => {
   fc.assert(
     fc.property(fc.array(name, { minLength: 1 }), encodings, (names, encoding) => {
       const text = names.map((each) => `${each},312 555 0140`).join('\n');
-      const rows = readText(iconv.encode(`Name,Phone\n${text}`, encoding));
+      const { rows } = readText(iconv.encode(`Name,Phone\n${text}`, encoding));
       assert.deepEqual(
         rows.slice(1).map(({ cells }) => cells[0]),
         names,

@@ -159,3 +159,30 @@ test('whatever the cells hold, each row becomes a lead or is refused', () => {
     { seed: 7, numRuns: 300 },
   );
 });
+
+test('a country code in its own column joins the phone that it fits', async () => {
+  const cases = {
+    '+44,020 7946 0958': { phone: '+44 20 7946 0958' },
+    '91,9845000002': { phone: '+91 98450 00002' },
+    'India (+91),919845000002': { phone: '+91 98450 00002' },
+    '0039,06 6988 4857': { phone: '+39 06 6988 4857' },
+    ',312 555 0140': { phone: '312 555 0140' },
+    '+44,+1 312 555 0140': { phone: '+1 312 555 0140', notes: 'Country code: +44' },
+    '+1,555 0140': { phone: '555 0140', notes: 'Country code: +1' },
+    'US,312 555 0140': { phone: '312 555 0140', notes: 'Country code: US' },
+    '+34,': { notes: 'Country code: +34' },
+  };
+  for (const [cells, lead] of Object.entries(cases)) {
+    const { leads } = await read(`Name,Country code,Phone\nAnn,${cells}`);
+    assert.deepEqual(leads, [{ name: 'Ann', ...lead }], cells);
+  }
+});
+
+test('each phone column takes its own country code', async () => {
+  const { leads } = await read(
+    'Name,Phone country code,Phone,Mobile country code,Mobile\nAnn,+1,,+34,611 000 201',
+  );
+  assert.deepEqual(leads, [
+    { name: 'Ann', phone: '+34 611 00 02 01', notes: 'Phone country code: +1' },
+  ]);
+});

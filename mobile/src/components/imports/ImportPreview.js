@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useChangeMapping, useCommitImport } from '../../api/imports.js';
 import { usePeople } from '../../api/people.js';
 import { useStatuses } from '../../api/statuses.js';
+import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import Screen from '../ui/Screen.js';
 import SelectField from '../ui/SelectField.js';
@@ -52,6 +53,13 @@ export default function ImportPreview({ record }) {
           />
         )}
       </ImportSummaryCard>
+      {preview.wordToCheck && (
+        <Banner
+          tone="warning"
+          icon="text-outline"
+          message={t('checkLetters', { word: preview.wordToCheck })}
+        />
+      )}
       {preview.questions.map((question) => (
         <QuestionCard
           key={question.field ?? question.kind}

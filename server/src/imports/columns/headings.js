@@ -23,6 +23,9 @@ const HEADINGS = {
     '(primary |main |contact )?(phone|telephone|tel|ph)( no| number)?|contact (no|number)|(numero de )?telefonos?|tele?fon|telefone|tlf|tfno|(फ़ोन|फोन|संपर्क)( नंबर)?',
     '(mobile|mob|cell|whatsapp)( phone)?( no| number)?|(telefono )?(movil|celular)|मोबाइल( नंबर)?',
   ],
+  countryCode: [
+    '((phone|mobile) )?(country( phone)?|(country )?(dial|diall?ing|calling)|isd) code|isd|phone (code|prefix)|(codigo|prefijo|indicativo) (del? )?pais|prefijo (telefonico|internacional)|(देश|कंट्री) कोड',
+  ],
   email: [
     '(primary |contact )?(e )?mail( address| id)?|(direccion de )?correo( electronico)?|ई मेल( पता| आईडी)?|courriel',
   ],

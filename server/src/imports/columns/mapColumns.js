@@ -1,4 +1,5 @@
 import { isPlaceholder, looksLikeEmail, looksLikePhone, textOf } from '../file/cells.js';
+import { callingCodeIn } from '../values/callingCodes.js';
 import { contactsIn } from '../values/contacts.js';
 import { looksLikeDate } from '../values/dates.js';
 import { meaningOf } from './headings.js';
@@ -6,7 +7,7 @@ import { meaningOf } from './headings.js';
 const SAMPLE_SIZE = 30;
 const LAST_RANK = 9;
 const NAMING_FIELDS = ['name', 'firstName', 'lastName', 'company', 'subject'];
-const REPEATABLE_FIELDS = ['lastName', 'phone', 'email', 'notes', 'extra', 'skip'];
+const REPEATABLE_FIELDS = ['lastName', 'phone', 'countryCode', 'email', 'notes', 'extra', 'skip'];
 // Between two equally likely columns for one of these, the user decides.
 const WEIGHTY_FIELDS = ['name', 'value'];
 
@@ -37,6 +38,9 @@ function guessField(meaning, samples, { headingsKnown }) {
   }
   // "Contact" heads names in one file and phones in the next.
   if (meaning?.field === 'name' && meaning.rank > 1) return contactFieldOf(samples) ?? 'name';
+  // "Country code" also heads the US and GB of an address.
+  if (meaning?.field === 'countryCode' && !mostly(samples, callingCodeIn))
+    return contactFieldOf(samples) ?? 'extra';
   if (meaning?.field.endsWith('At') && !mostly(samples, looksLikeDate)) return 'extra';
   return meaning?.field ?? 'extra';
 }

@@ -13,7 +13,7 @@ const ZIP_SIGNATURE = '504b0304';
 async function readSheets(bytes) {
   try {
     const isWorkbook = bytes.toString('hex', 0, 4) === ZIP_SIGNATURE;
-    return isWorkbook ? await readWorkbook(bytes) : [{ name: '', rows: readText(bytes) }];
+    return isWorkbook ? await readWorkbook(bytes) : [{ name: '', ...readText(bytes) }];
   } catch (error) {
     throw error instanceof ApiError ? error : ruleBroken('imports:errors.unreadable');
   }
@@ -70,6 +70,7 @@ export async function readTable(bytes, mapping) {
   return {
     sheets: sheets.map(({ name }) => name),
     sheet: sheet.name,
+    wordToCheck: sheet.wordToCheck,
     hasHeadings: Boolean(headingRow),
     headingsKnown: Boolean(known),
     headings: Array.from({ length: width }, (_, index) => textOf(headingRow?.cells[index])),

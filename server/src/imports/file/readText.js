@@ -30,7 +30,17 @@ function separatorOf(text) {
 // Cyrillic. These are the ones in which the app's languages are saved.
 const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
-/** The rows of a CSV or TSV file that have something in them. */
+/** The last word that another code page would spell differently. The first may be a heading. */
+function accentedWordOf(rows) {
+  const isAccented = (text) => /\P{ASCII}/u.test(text);
+  const cell = rows.findLast(({ cells }) => cells.some(isAccented))?.cells.find(isAccented);
+  return cell?.match(/\S{0,20}\P{ASCII}\S{0,20}/u)[0];
+}
+
+/**
+ * The `rows` of a CSV or TSV file that have something in them. A file that is not Unicode does not
+ * say what it is, so it also gives a `wordToCheck`.
+ */
 export function readText(bytes) {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
@@ -52,5 +62,5 @@ export function readText(bytes) {
       if (isFilled(row) && rows.push(row) > MOST_ROWS) throw tooLarge('too_many_rows');
     },
   });
-  return rows;
+  return { rows, wordToCheck: /^utf/i.test(encoding) ? undefined : accentedWordOf(rows) };
 }

@@ -2,6 +2,7 @@
 // cells, `row.keep(cell)` copies one to the notes, and `row.refuse(field, cell, key)` fails the row.
 import { isPlaceholder } from '../file/cells.js';
 import { readAmount, rounded } from '../values/amounts.js';
+import { callingCodeIn, withCallingCode } from '../values/callingCodes.js';
 import { contactsIn, isRounded } from '../values/contacts.js';
 import { readDate } from '../values/dates.js';
 import { kindOf, sourceOf } from '../values/words.js';
@@ -22,6 +23,15 @@ function readNames(row, { isOwnExport }) {
   return { name: name ?? oneLine(subject), company };
 }
 
+/** Of several codes, a phone takes the nearest before it. One that is not used goes to the notes. */
+function wholePhone(row, { value, cell }) {
+  const codes = meaningful(row, 'countryCode');
+  const own = codes.findLast(({ index }) => index < cell.index) ?? codes[0];
+  const whole = own && withCallingCode(value, callingCodeIn(own.text));
+  codes.filter((code) => code !== own || !whole).forEach(row.keep);
+  return whole ?? value;
+}
+
 /** The first valid phone and email become the lead's. A cell that holds more goes to the notes. */
 function readContacts(row) {
   const found = ['phone', 'email'].flatMap((column) =>
@@ -40,7 +50,8 @@ function readContacts(row) {
       row.refuse(field, cell, isRounded(value) ? 'imports:causes.rounded' : `validation:${field}`);
     else if (!isWhole || (value !== phone?.value && value !== email?.value)) row.keep(cell);
   }
-  return { phone: phone?.value, email: email?.value };
+  if (!phone) meaningful(row, 'countryCode').forEach(row.keep);
+  return { phone: phone && wholePhone(row, phone), email: email?.value };
 }
 
 function readSource(row) {
