@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MANAGERS } from '@punchline/rules/schemas/people';
+import { fold } from '@punchline/rules/text';
 import { recordAudit } from '../audit/record.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';
 import { publish } from '../notifications/publish.js';
@@ -13,6 +14,7 @@ import {
   markTeamDeleted,
   saveSupervisor,
   saveTeamName,
+  teamsOf,
 } from './queries.js';
 
 /** For a `teamId` in a body, which may be absent but never another organisation's. */
@@ -22,6 +24,11 @@ export function requireOwnTeam(db, actor, teamId) {
 }
 
 export const readTeam = ({ db }, actor, id) => orNotFound(findTeam(db, actor.orgId, id));
+
+function requireFreeName(db, { orgId, id }, name) {
+  if (teamsOf(db, orgId).some((other) => other.id !== id && fold(other.name) === fold(name)))
+    throw ruleBroken('people:errors.team_name_taken', { field: 'name' });
+}
 
 function requireSupervisor(db, actor, userId) {
   const person = findUser(db, userId);
@@ -61,7 +68,10 @@ export function fillSupervisorVacancy(context, actor, { id, role, teamId, active
 export const updateTeam = (context, actor, id, { name, supervisorId, ...schedule }) =>
   context.transaction(() => {
     const team = readTeam(context, actor, id);
-    if (name) saveTeamName(context.db, id, name);
+    if (name && name !== team.name) {
+      requireFreeName(context.db, team, name);
+      saveTeamName(context.db, id, name);
+    }
     if (supervisorId !== undefined) appointSupervisor(context, actor, team, supervisorId);
     if (schedule.scheduleId !== undefined)
       assignSchedule(context, actor, { teamId: id, ...schedule });
@@ -73,9 +83,10 @@ export const createTeam = (context, actor, { name, supervisorId, clientId = null
   context.transaction(() => {
     const repeated = findTeamByClientId(context.db, actor.orgId, clientId);
     if (repeated) return { record: repeated, isNew: false };
-    const id = randomUUID();
-    insertTeam(context.db, { id, orgId: actor.orgId, name, clientId });
-    return { record: updateTeam(context, actor, id, { supervisorId }), isNew: true };
+    const team = { id: randomUUID(), orgId: actor.orgId, name, clientId };
+    requireFreeName(context.db, team, name);
+    insertTeam(context.db, team);
+    return { record: updateTeam(context, actor, team.id, { supervisorId }), isNew: true };
   });
 
 export const deleteTeam = (context, actor, id) =>

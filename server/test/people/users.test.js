@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import test from 'node:test';
-import { staffCompany } from '@punchline/dev/testing/company.js';
+import { foundCompany, staffCompany } from '@punchline/dev/testing/company.js';
 import { companyFor } from '@punchline/dev/testing/serverTest.js';
 import { signInAgain, statusOf } from '../accounts/support.js';
 
@@ -192,4 +192,20 @@ test('only a team with no active member can be deleted, and its announcements st
   assert.deepEqual((await outsider.get('/announcements')).items, []);
   assert.equal((await change(admin, outsider, { teamId: team.id })).status, 422);
   assert.equal((await change(admin, employee, { active: true })).body.teamId, null);
+});
+
+test('two teams of one business cannot share a name, case and accents aside', async (t) => {
+  const { admin, team, url } = await companyFor(t);
+  const taken = { name: 'Another team has this name.' };
+  const faultsOf = async (...call) => (await admin.send(...call)).body.error?.fields;
+  const cafe = await admin.post('/teams', { name: 'Café', clientId: 'cafe' });
+  assert.deepEqual(await faultsOf('POST', '/teams', { name: 'CAFE' }), taken);
+  assert.deepEqual(await faultsOf('PATCH', `/teams/${team.id}`, { name: 'cafe' }), taken);
+
+  assert.equal((await admin.post('/teams', { name: 'Café', clientId: 'cafe' })).id, cafe.id);
+  assert.equal((await admin.patch(`/teams/${cafe.id}`, { name: 'CAFÉ' })).name, 'CAFÉ');
+  const rival = await foundCompany({ url }, { domain: 'rival.example' });
+  assert.equal((await rival.admin.post('/teams', { name: 'Café' })).name, 'Café');
+  await admin.delete(`/teams/${cafe.id}`);
+  assert.equal((await admin.post('/teams', { name: 'Cafe' })).name, 'Cafe');
 });
