@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import { mock } from 'node:test';
 import { TEST_PASSWORD } from '@punchline/dev/testing/company.js';
 import { button, fillIn, openFromMore, openTab, pickDate, tap, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -63,4 +65,17 @@ test('signing in lasts across a restart, and signing out leaves nothing on the p
   await openFromMore(page, 'Sign out');
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(stored).not.toMatch(/Zoe Hart|Eve Evans|token/);
+});
+
+test('a server whose disk is full is still known for a Punchline server', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp(null, { freshInstall: true });
+  await fillIn(page, { 'Server address': server.url });
+  mock.method(fs, 'statfsSync', () => ({ bavail: 0, bsize: 4096 }), { times: 1 });
+  const refused = page.waitForResponse((response) => response.status() === 503);
+  await tap(page, 'Connect');
+  expect((await refused).url()).toBe(`${server.url}/health`);
+  await expect(button(page, 'Sign in')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useLanguage } from '../store/LanguageContext.js';
 import { useSession } from '../store/SessionContext.js';
-import { createClient } from './client.js';
+import { createClient, refusalOf } from './client.js';
 import { refreshQueries } from './queryClient.js';
 import { useResource } from './reads.js';
 import { useWrite } from './useWrite.js';
@@ -30,11 +30,10 @@ export const useRequestReset = (options) =>
 export const useServerOptions = () => useResource('/auth/options', { gcTime: 0 });
 
 export async function isPunchlineServer(serverUrl) {
-  try {
-    return (await createClient({ serverUrl }).get('/health')).data.service === 'punchline';
-  } catch {
-    return false;
-  }
+  const answer = await createClient({ serverUrl })
+    .get('/health')
+    .then(({ data }) => data, refusalOf);
+  return answer?.service === 'punchline';
 }
 
 /** Everything was read for one scope and in one language, so a change of either outdates it all. */

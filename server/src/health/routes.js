@@ -2,7 +2,10 @@ import { isDiskFull } from '../db/reserve.js';
 import { sql } from '../db/sql.js';
 import { ApiError } from '../http/errors.js';
 
-const noStorage = () => new ApiError(503, 'common:errors.no_storage');
+// The app knows its server by this, also while that server is in trouble.
+const IDENTITY = { service: 'punchline' };
+
+const noStorage = () => new ApiError(503, 'common:errors.no_storage', { details: IDENTITY });
 
 function checkHealth(db) {
   try {
@@ -11,7 +14,7 @@ function checkHealth(db) {
     throw noStorage();
   }
   if (isDiskFull(db)) throw noStorage();
-  return { service: 'punchline', status: 'ok' };
+  return { ...IDENTITY, status: 'ok' };
 }
 
 export const healthRoutes = [

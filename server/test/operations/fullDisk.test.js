@@ -29,7 +29,8 @@ test('a full disk is a 503, and the same tap is stored once there is room', asyn
 test('the health check fails while the disk is full', async (t) => {
   const { admin } = await companyFor(t);
   const disk = t.mock.method(fs, 'statfsSync', () => ({ bavail: 0, bsize: 4096 }));
-  assert.equal((await admin.send('GET', '/health')).status, 503);
+  const { status, body } = await admin.send('GET', '/health');
+  assert.deepEqual([status, body.error.service], [503, 'punchline']);
   disk.mock.restore();
   assert.equal((await admin.send('GET', '/health')).status, 200);
 });
