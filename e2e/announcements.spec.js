@@ -95,3 +95,26 @@ test('N4: what was missed while the phone slept is caught up on resume', async (
   await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
   await expect(text(page, 'Parking')).toBeVisible();
 });
+
+test('web addresses in an announcement open, and the rest stays text', async ({
+  openApp,
+  company,
+  server,
+}) => {
+  const prices = `${server.url}/prices?year=2027`;
+  const links = [
+    prices.replace('http', 'Http'),
+    `${server.url}/Blind_(window)`,
+    `${server.url}/नया`,
+  ];
+  const body = `${links[0]}, then (${links[1]}).\n${links[2]}। <b>Not</b> javascript:alert(1) or http://`;
+  const { id } = await company.admin.post('/announcements', { title: 'Prices', body });
+  const page = await openApp(company.employee, { path: `/announcements/${id}` });
+  await expect(page.getByRole('link')).toHaveText(links);
+  await expect(text(page, body)).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  const opened = page.waitForEvent('popup');
+  await page.getByRole('link').first().click();
+  await expect(await opened).toHaveURL(prices);
+});

@@ -1,6 +1,7 @@
 import { useFormat } from '../../hooks/useFormat.js';
 import Avatar from '../ui/Avatar.js';
 import Card from '../ui/Card.js';
+import LinkedText from '../ui/LinkedText.js';
 import Row from '../ui/Row.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
@@ -26,7 +27,7 @@ export default function AnnouncementCard({ announcement }) {
           </Text>
         </Stack>
       </Row>
-      <Text selectable>{body}</Text>
+      <LinkedText>{body}</LinkedText>
     </Card>
   );
 }
