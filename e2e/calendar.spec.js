@@ -26,7 +26,7 @@ test('A7: an Admin changes the settings, and a failed save keeps what was typed'
   server,
 }) => {
   const page = await openApp(company.admin);
-  await openFromMore(page, 'Organisation settings');
+  await openFromMore(page, 'Business settings');
   await fillIn(page, {
     'Business name': 'Chai Point',
     'Annual leave (days)': '22,5',
