@@ -14,4 +14,6 @@ export const typography = {
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
+  // The script has no capitals to make a small size legible, and spacing breaks its headline.
+  devanagariLabel: { fontSize: 13, lineHeight: 19, letterSpacing: 0 },
 };

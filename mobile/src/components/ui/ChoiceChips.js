@@ -54,6 +54,7 @@ const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.pill,

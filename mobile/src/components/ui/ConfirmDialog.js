@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { themedStyles } from '../../constants/theme.js';
 import Button from './Button.js';
 import Card from './Card.js';
@@ -27,11 +27,17 @@ export default function ConfirmDialog({
     >
       <View style={styles.backdrop}>
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-          <Text role="heading" aria-level={1} variant="title">
-            {title}
-          </Text>
-          {message && <Text color="muted">{message}</Text>}
-          {children}
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.words}
+          >
+            <Text role="heading" aria-level={1} variant="title">
+              {title}
+            </Text>
+            {message && <Text color="muted">{message}</Text>}
+            {children}
+          </ScrollView>
           <Stack gap="sm" style={styles.buttons}>
             <Button label={confirmLabel} tone={tone} onPress={() => onAnswer(true)} />
             <Button
@@ -55,6 +61,13 @@ const useStyles = themedStyles(({ colors, radii, spacing }) => ({
     padding: spacing.edge,
     backgroundColor: colors.scrim,
   },
-  dialog: { width: '100%', maxWidth: 380, padding: spacing.xl, borderRadius: radii.sheet },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '90%',
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+  },
+  words: { gap: spacing.md },
   buttons: { marginTop: spacing.sm },
 }));

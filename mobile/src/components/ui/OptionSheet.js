@@ -20,6 +20,8 @@ export default function OptionSheet({ title, options, value, onChoose, onClose }
   const matches = options.filter(
     ({ label, detail }) => !wanted || fold(`${label} ${detail ?? ''}`).includes(wanted),
   );
+  const chosenBeyond = matches.slice(MOST_SHOWN).filter((option) => option.value === value);
+  const shown = [...chosenBeyond, ...matches.slice(0, MOST_SHOWN)];
 
   function choose(option) {
     onClose();
@@ -31,7 +33,7 @@ export default function OptionSheet({ title, options, value, onChoose, onClose }
       {isLong && <SearchField label={t('actions.search')} value={search} onChange={setSearch} />}
       {matches.length > 0 && (
         <ListCard>
-          {matches.slice(0, MOST_SHOWN).map((option) => (
+          {shown.map((option) => (
             <ListRow
               key={String(option.value)}
               role="radio"

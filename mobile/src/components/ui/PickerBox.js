@@ -24,7 +24,11 @@ export default function PickerBox({ label, hint, error, shown, placeholder, icon
         onPress={open}
         style={[styles.box, error && styles.invalid]}
       >
-        <Text color={shown ? 'text' : 'placeholder'} numberOfLines={2} style={styles.value}>
+        <Text
+          color={shown ? 'text' : 'placeholder'}
+          numberOfLines={2}
+          style={[styles.value, styles.chosen]}
+        >
           {text}
         </Text>
         <Icon name={icon} size={18} />

@@ -108,6 +108,8 @@ const useStyles = themedStyles(({ colors, column, radii, spacing }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page,
+    // In the dark, a sheet is nearly the colour of its backdrop.
+    boxShadow: `0 -1px 0 ${colors.fieldBorder}`,
   },
   content: { ...column, gap: spacing.lg, padding: spacing.edge, paddingTop: spacing.sm },
   handle: {

@@ -20,9 +20,15 @@ export const useFieldStyles = themedStyles(({ colors, radii, sizes, spacing }) =
     borderColor: colors.tones.danger.text,
     boxShadow: `0 0 0 1px ${colors.tones.danger.text}`,
   },
-  value: { flex: 1, minWidth: 0, paddingVertical: spacing.md, fontSize: 16 },
+  value: { flex: 1, minWidth: 0, fontSize: 16 },
+  chosen: { marginVertical: spacing.md },
   // The box shows the focus, so the input inside needs no ring of its own.
-  input: { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    paddingVertical: spacing.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   innerButton: { marginRight: -spacing.sm, backgroundColor: 'transparent' },
 }));
