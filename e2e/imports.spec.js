@@ -71,8 +71,7 @@ test("a Supervisor's import reaches its owner as one notification, which opens t
 }) => {
   const employee = await openApp(company.employee);
   const page = await openApp(company.supervisor, { path: '/leads' });
-  await tap(page, 'Import and export');
-  await tap(page.getByRole('dialog'), 'Import leads');
+  await tap(page, 'Import a spreadsheet');
   await chooseFile(page, 'Ann Lee\nBo Yang\n');
   const namesColumn = page.getByRole('radio', { name: 'Column 1 (Ann Lee)' });
   await expect(namesColumn).toBeVisible();

@@ -1,7 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { statusIdsOf } from '@punchline/dev/testing/statuses.js';
 import { accessibilityFaults } from './support/accessibility.js';
-import { button, choose, openFromMore, pickDate, tap, text } from './support/actions.js';
+import {
+  button,
+  choose,
+  field,
+  fillIn,
+  openFromMore,
+  pickDate,
+  tap,
+  text,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const group = (page, name) => page.getByRole('group', { name, exact: true });
@@ -44,6 +53,24 @@ test('L4: the lead report follows changes live, filters, and opens the leads beh
   await expect(conversion).toContainText('100%');
   await tap(page, /^Team scorecard/);
   await expect(group(page, 'Eve Evans')).toContainText('$900');
+});
+
+test('a report with nothing to count says why, and what to do', async ({ openApp, company }) => {
+  const page = await openApp(company.admin, { path: '/reports?section=leads' });
+  await expect(text(page, 'No leads yet')).toBeVisible();
+  await expect(group(page, 'Pipeline value')).toHaveCount(0);
+  await tap(page, 'Import a spreadsheet');
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  await tap(page, 'Back');
+
+  await tap(page, 'Add a lead');
+  await expect(field(page, 'Name')).toBeFocused();
+  await fillIn(page, { Name: 'Zoë Hart' });
+  await tap(page, 'Save');
+  await expect(button(page, 'New: 1')).toBeVisible();
+
+  await choose(page, 'Period', 'Last month');
+  await expect(text(page, 'No leads added, won or lost')).toBeVisible();
 });
 
 test("the scorecard shows a team's attendance beside its sales, and exports them", async ({

@@ -102,6 +102,7 @@ test("some leads change status together, and all of a person's are reassigned", 
   await expect(text(page, '119 selected')).toBeVisible();
   await tap(page, 'Reassign');
   await pick('Otto Olsen');
+  await expect(page.getByRole('alertdialog')).toContainText('Otto Olsen becomes the owner');
   await tap(page, 'Change');
   await expect(leadRows(page)).toHaveText([/Lead 119/]);
   expect(await leadsOf(outsider)).toHaveLength(119);

@@ -91,6 +91,7 @@ test('a sheet that is closed the moment it opens does not stay behind', async ({
   openApp,
   company,
 }) => {
+  await company.employee.post('/leads', { name: 'Zoë Hart' });
   const page = await openApp(company.employee, { path: '/leads', reducedMotion: 'no-preference' });
   await button(page, 'Export leads').evaluate(
     (opener) =>

@@ -6,7 +6,6 @@ import { expect, test } from './support/fixtures.js';
 async function deleteStatus(page, row) {
   await tap(page, row);
   await tap(page, 'Delete status');
-  await tap(page.getByRole('alertdialog'), 'Delete');
 }
 
 test('check 10: deleting a status that has leads is blocked with their count, until they are moved', async ({
@@ -26,6 +25,13 @@ test('check 10: deleting a status that has leads is blocked with their count, un
   await deleteStatus(page, 'Contacted Open · 3 leads');
   await expect(page.getByRole('alert')).toContainText('New leads need an open status');
   expect((await admin.get('/statuses')).items).toHaveLength(3);
+});
+
+test('a status with no leads is deleted after a question', async ({ openApp, company }) => {
+  const page = await openApp(company.admin, { path: '/statuses' });
+  await deleteStatus(page, 'Contacted Open · 0 leads');
+  await tap(page.getByRole('alertdialog', { name: 'Delete “Contacted”?' }), 'Delete');
+  await expect(button(page, /· 0 leads$/)).toHaveText([/New/, /Won/, /Lost/]);
 });
 
 test('L8: an Admin adds and reorders statuses, and is warned before a kind closes leads', async ({

@@ -186,3 +186,9 @@ test('each phone column takes its own country code', async () => {
     { name: 'Ann', phone: '+34 611 00 02 01', notes: 'Phone country code: +1' },
   ]);
 });
+
+test('an owner is found by a first name alone', () =>
+  assertReads('Assigned to', 'ownerId', { eve: 'eve', Sam: 'sam', 'Sam Smith': undefined }));
+
+test('where someone heard of the business is their source', () =>
+  assertReads('How did you hear about us?', 'source', { 'Word of mouth': 'referral' }));

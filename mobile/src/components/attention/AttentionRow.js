@@ -10,10 +10,12 @@ export default function AttentionRow({ attention }) {
   const { t } = useTranslation('attention');
   const format = useFormat();
   const { imported, ...counted } = attention.reasons;
+  const describe = ([reason, count]) =>
+    t(`reasons.${reason}`) + (attention.total > 1 ? `: ${format.number(count)}` : '');
   const mostPressing = Object.entries(counted)
     .filter(([, count]) => count > 0)
     .slice(0, REASONS_SHOWN)
-    .map(([reason, count]) => `${t(`reasons.${reason}`)}: ${format.number(count)}`);
+    .map(describe);
   return (
     <ListRow
       icon="flame-outline"

@@ -8,10 +8,8 @@ import Text from '../ui/Text.js';
 export default function ReasonTabs({ summary, value, onChange }) {
   const { t } = useTranslation('attention');
   const format = useFormat();
-  if (!summary) return null;
   const counts = { any: summary.total, ...summary.reasons };
   const reasons = ATTENTION_REASONS.filter((reason) => counts[reason] > 0 || reason === value);
-  if (reasons.length === 0) return null;
   const options = ['any', ...reasons].map((reason) => ({
     value: reason,
     label: `${t(`reasons.${reason}`)} (${format.number(counts[reason])})`,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useChangeMapping, useCommitImport } from '../../api/imports.js';
-import { usePeople } from '../../api/people.js';
-import { useStatuses } from '../../api/statuses.js';
+import { useAssigneeOptions, useStatusOptions } from '../leads/useLeadOptions.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
 import Screen from '../ui/Screen.js';
@@ -13,15 +12,13 @@ import LeftOutCard from './LeftOutCard.js';
 import QuestionCard from './QuestionCard.js';
 import UnknownWordsCard from './UnknownWordsCard.js';
 
-const toOption = ({ id, name }) => ({ value: id, label: name });
-
 export default function ImportPreview({ record }) {
   const { id, preview } = record;
   const { t } = useTranslation('imports');
   const { mutate: change, isPending: isChanging } = useChangeMapping(id);
   const commit = useCommitImport(id);
-  const statuses = (useStatuses().data ?? []).map(toOption);
-  const people = (usePeople().data ?? []).filter((person) => person.active).map(toOption);
+  const statuses = useStatusOptions();
+  const people = useAssigneeOptions();
   const isUnclear = preview.questions.some((question) => question.answer === null);
   // Until the names are found every row would count as invalid, which would only alarm.
   const hasNames = !preview.questions.some((question) => question.field === 'name');
@@ -68,9 +65,6 @@ export default function ImportPreview({ record }) {
           onChange={change}
         />
       ))}
-      <FirstLeadsCard leads={preview.rows.new} />
-      {hasNames && <LeftOutCard preview={preview} />}
-      <ColumnsCard preview={preview} onChange={change} />
       <UnknownWordsCard
         title={t('unknownStatuses')}
         words={preview.statuses}
@@ -83,6 +77,9 @@ export default function ImportPreview({ record }) {
         options={people}
         onChange={(owners) => change({ owners })}
       />
+      <FirstLeadsCard leads={preview.rows.new} />
+      {hasNames && <LeftOutCard preview={preview} />}
+      <ColumnsCard preview={preview} onChange={change} />
       <SelectField
         label={t('defaultOwner')}
         options={people}

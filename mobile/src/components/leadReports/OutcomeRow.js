@@ -27,7 +27,8 @@ export default function OutcomeRow({ outcome, onOpen }) {
           </Text>
         </Row>
       </Stack>
-      {Object.entries(TONES).map(([kind, tone]) => {
+      {Object.keys(TONES).map((kind) => {
+        const tone = outcome[kind] > 0 ? TONES[kind] : 'neutral';
         const title = `${outcome.name} · ${t(kind)}`;
         const count = format.number(outcome[kind]);
         return (

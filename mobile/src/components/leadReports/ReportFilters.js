@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePeople } from '../../api/people.js';
+import { useOwnerOptions } from '../leads/useLeadOptions.js';
 import RangeField from '../ui/RangeField.js';
 import Row from '../ui/Row.js';
 import SelectField from '../ui/SelectField.js';
 
 export default function ReportFilters({ range, ownerId, onRange, onOwner }) {
   const { t } = useTranslation('leadReports');
-  const people = usePeople().data ?? [];
-  const owners = [
-    { value: undefined, label: t('everyone') },
-    ...people.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const owners = [{ value: undefined, label: t('everyone') }, ...useOwnerOptions()];
   return (
     <Row wrap gap="md" align="flex-start">
       <View style={range.preset === 'custom' ? styles.whole : styles.half}>

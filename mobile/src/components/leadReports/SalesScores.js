@@ -34,13 +34,21 @@ export default function SalesScores({ row, from, to }) {
       <Score
         label={t('scorecard.firstContact')}
         value={describeWait(row.firstContactMs)}
-        detail={t('scorecard.contacted', { part: row.contacted, whole: row.newLeads })}
+        detail={
+          row.newLeads > 0
+            ? t('scorecard.contacted', { part: row.contacted, whole: row.newLeads })
+            : t('scorecard.noNewLeads')
+        }
         onPress={() => links.created(row.name)}
       />
       <Score
         label={t('scorecard.followUps')}
         value={format.percent(row.followUpRate)}
-        detail={t('scorecard.onTime', { part: row.followUpsOnTime, whole: row.followUpsDue })}
+        detail={
+          row.followUpsDue > 0
+            ? t('scorecard.onTime', { part: row.followUpsOnTime, whole: row.followUpsDue })
+            : t('scorecard.noneDue')
+        }
       />
     </>
   );

@@ -4,7 +4,9 @@ import Row from '../ui/Row.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
 
-/** One figure of a scorecard, over the counts that it comes from. Two share a line. */
+const FITS_HALF_A_LINE = 9;
+
+/** One figure of a scorecard, over the counts that it comes from. Two short ones share a line. */
 export default function Score({ label, value, detail, onPress }) {
   const Surface = onPress ? Touchable : View;
   return (
@@ -13,7 +15,7 @@ export default function Score({ label, value, detail, onPress }) {
       role={onPress ? 'button' : 'group'}
       aria-label={`${label}: ${value}, ${detail}`}
       onPress={onPress}
-      style={styles.score}
+      style={value.length > FITS_HALF_A_LINE ? styles.whole : styles.half}
     >
       <Text variant="label" color="muted">
         {label}
@@ -32,6 +34,7 @@ export default function Score({ label, value, detail, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  score: { flexGrow: 1, flexBasis: '40%' },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
   value: { flexShrink: 1 },
 });

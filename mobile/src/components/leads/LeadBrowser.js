@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeadCount, useLeads } from '../../api/leads.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useSession } from '../../store/SessionContext.js';
-import LeadTransferSheet from '../imports/LeadTransferSheet.js';
+import LeadTransferButton from '../imports/LeadTransferButton.js';
 import EmptyState from '../ui/EmptyState.js';
 import IconButton from '../ui/IconButton.js';
 import PagedList from '../ui/PagedList.js';
@@ -20,12 +18,18 @@ import { useSelection } from './useSelection.js';
  * A whole screen of the leads that match `preset`, to search, filter, export and select from. Any
  * `tabs` take the place of the status tabs.
  */
-export default function LeadBrowser({ title, preset, selectAll, tabs, action, empty }) {
+export default function LeadBrowser({
+  title,
+  preset,
+  selectAll,
+  offersImport,
+  tabs,
+  action,
+  empty,
+}) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
-  const { isManager } = useSession();
   const now = useNow();
-  const [isTransferring, setTransferring] = useState(false);
   const filtering = useFiltering(preset);
   const { filters } = filtering;
   const { query, items, savedCopy } = useLeads(filters);
@@ -39,11 +43,7 @@ export default function LeadBrowser({ title, preset, selectAll, tabs, action, em
     <IconButton icon="close" label={t('select.stop')} onPress={selection.stop} />
   ) : (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t(isManager ? 'imports:transfer.title' : 'imports:transfer.exportTitle')}
-        onPress={() => setTransferring(true)}
-      />
+      {!hasNoLeads && <LeadTransferButton filters={filters} offersImport={offersImport} />}
       {action}
     </>
   );
@@ -87,9 +87,6 @@ export default function LeadBrowser({ title, preset, selectAll, tabs, action, em
         empty={filtering.isNarrowed ? nothingMatches : empty}
         renderItem={renderLead}
       />
-      {isTransferring && (
-        <LeadTransferSheet filters={filters} onClose={() => setTransferring(false)} />
-      )}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import DuplicateBanner from './DuplicateBanner.js';
 import LeadDetailsCard from './LeadDetailsCard.js';
 import LeadHeroCard from './LeadHeroCard.js';
 import MergeSheet from './MergeSheet.js';
+import StatusAndOwner from './StatusAndOwner.js';
 import TimelineCard from './TimelineCard.js';
 
 export default function LeadCards({ lead }) {
@@ -28,8 +29,9 @@ export default function LeadCards({ lead }) {
         duplicate={duplicates[0]}
         action={mayMerge ? { label: t('merge.review'), onPress: merge } : undefined}
       />
-      <LeadDetailsCard lead={lead} />
+      <StatusAndOwner lead={lead} />
       {!lead.isUnsent && <LeadRemindersCard lead={lead} />}
+      <LeadDetailsCard lead={lead} />
       <TimelineCard lead={lead} />
       {mayDelete && (
         <ListCard>

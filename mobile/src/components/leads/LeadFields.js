@@ -6,13 +6,19 @@ import OwnerFields from './OwnerFields.js';
 import StatusFields from './StatusFields.js';
 import { useSourceOptions } from './useLeadOptions.js';
 
-export default function LeadFields({ ownerName, contactWarning }) {
+export default function LeadFields({ isBlank, ownerName, contactWarning }) {
   const { t } = useTranslation('leads');
   const { isManager, organisation } = useSession();
   const sources = useSourceOptions();
   return (
     <>
-      <Field name="name" label={t('fields.name')} kind="name" />
+      <Field
+        name="name"
+        label={t('fields.name')}
+        kind="name"
+        autoFocus={isBlank}
+        hint={isBlank && t('nameIsEnough')}
+      />
       <Field name="company" label={t('fields.company')} kind="name" />
       <Field name="phone" label={t('fields.phone')} kind="phone" />
       <Field name="email" label={t('fields.email')} kind="email" />

@@ -91,6 +91,7 @@ export default function LeadForm({ title, lead, start, draft, onSaved }) {
           />
         )}
         <LeadFields
+          isBlank={!lead && !start.name && !isRestored}
           ownerName={lead?.ownerName ?? user.name}
           contactWarning={<DuplicateBanner duplicate={duplicates[0]} />}
         />

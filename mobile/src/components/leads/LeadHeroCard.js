@@ -10,20 +10,22 @@ export default function LeadHeroCard({ lead }) {
   const format = useFormat();
   return (
     <HeroCard>
-      <Row gap="lg">
-        <Avatar name={lead.name} size={56} />
-        <Stack grow>
-          <Text selectable role="heading" aria-level={2} variant="title" color="onBrand">
-            {lead.name}
-          </Text>
-          {Boolean(lead.company) && <Text color="onBrandMuted">{lead.company}</Text>}
-          {lead.value != null && (
-            <Text variant="heading" color="onBrand">
-              {format.money(lead.value)}
+      <Stack gap="sm">
+        <Row gap="md" align={lead.company ? 'flex-start' : 'center'}>
+          <Stack grow>
+            <Text selectable role="heading" aria-level={2} variant="title" color="onBrand">
+              {lead.name}
             </Text>
-          )}
-        </Stack>
-      </Row>
+            {Boolean(lead.company) && <Text color="onBrandMuted">{lead.company}</Text>}
+          </Stack>
+          <Avatar name={lead.name} />
+        </Row>
+        {lead.value != null && (
+          <Text variant="title" color="onBrand">
+            {format.money(lead.value)}
+          </Text>
+        )}
+      </Stack>
       {Boolean(lead.phone || lead.email) && <ContactButtons lead={lead} />}
     </HeroCard>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import OptionSheet from '../ui/OptionSheet.js';
 import LostSheet from './LostSheet.js';
-import { useAssigneeOptions, useStatusOptions } from './useLeadOptions.js';
+import { useMoveOptions } from './useLeadOptions.js';
 
 /**
  * Asks for a new owner or status, for one `lead` or for many, and gives it to `write`. `step` is
@@ -9,7 +9,7 @@ import { useAssigneeOptions, useStatusOptions } from './useLeadOptions.js';
  */
 export default function MoveSheet({ step, onStep, lead, write }) {
   const { t } = useTranslation('leads');
-  const options = { ownerId: useAssigneeOptions(), statusId: useStatusOptions() };
+  const options = useMoveOptions();
   const { field, lostStatusId } = step;
   const close = () => onStep(null);
 

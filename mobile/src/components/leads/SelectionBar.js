@@ -7,12 +7,14 @@ import Button from '../ui/Button.js';
 import Row from '../ui/Row.js';
 import { showToast } from '../ui/toast.js';
 import MoveSheet from './MoveSheet.js';
+import { labelIn, useMoveOptions } from './useLeadOptions.js';
 
 /** Gives the selected leads another owner or status. */
 export default function SelectionBar({ selection }) {
   const { t } = useTranslation('leads');
   const { isManager } = useSession();
   const confirm = useConfirm();
+  const options = useMoveOptions();
   const [step, setStep] = useState(null);
   const write = useLeadWrite({
     toCalls: (change) => [leadCalls.bulk({ ...selection.target, ...change })],
@@ -23,9 +25,10 @@ export default function SelectionBar({ selection }) {
   });
 
   async function confirmAndSend(change) {
+    const field = change.ownerId ? 'ownerId' : 'statusId';
     const question = {
       title: t('select.question', { count: selection.count }),
-      message: t('select.warning'),
+      message: t(`select.warning.${field}`, { name: labelIn(options[field], change[field]) }),
       confirmLabel: t('select.confirm'),
       tone: 'primary',
     };

@@ -7,18 +7,18 @@ import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
-import { useOwnerOptions, useStatusOptions } from './useLeadOptions.js';
-
-const labelIn = (options) => (id) => options.find(({ value }) => value === id)?.label;
+import { labelIn, useOwnerOptions, useStatusOptions } from './useLeadOptions.js';
 
 /** An outbox entry with all that was typed for it, so that a refused one can still be read. */
 export default function UnsentChangeCard({ entry, showsLead }) {
   const { t } = useTranslation('leads');
   const navigation = useNavigation();
   const format = useFormat();
+  const statuses = useStatusOptions();
+  const owners = [{ value: AUTO_OWNER, label: t('auto.label') }, ...useOwnerOptions()];
   const wordings = {
-    statusId: labelIn(useStatusOptions()),
-    ownerId: labelIn([{ value: AUTO_OWNER, label: t('auto.label') }, ...useOwnerOptions()]),
+    statusId: (id) => labelIn(statuses, id),
+    ownerId: (id) => labelIn(owners, id),
     source: (source) => t(`sources.${source}`),
     outcome: (outcome) => t(`call.outcomes.${outcome}`),
     value: format.money,

@@ -28,3 +28,10 @@ export const useOwnerOptions = () =>
 
 /** The people whom a lead can be given to. */
 export const useAssigneeOptions = () => useOwnerOptions().filter(({ active }) => active);
+
+export const useMoveOptions = () => ({
+  ownerId: useAssigneeOptions(),
+  statusId: useStatusOptions(),
+});
+
+export const labelIn = (options, id) => options.find(({ value }) => value === id)?.label;

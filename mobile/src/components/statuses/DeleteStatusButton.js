@@ -3,7 +3,7 @@ import { useDeleteStatus } from '../../api/statuses.js';
 import { useConfirm } from '../../store/ConfirmContext.js';
 import Button from '../ui/Button.js';
 
-export default function DeleteStatusButton({ status, onDeleted, onInUse }) {
+export default function DeleteStatusButton({ status, leadCount, onDeleted, onInUse }) {
   const { t } = useTranslation('statuses');
   const confirm = useConfirm();
   const remove = useDeleteStatus(status.id, {
@@ -17,7 +17,9 @@ export default function DeleteStatusButton({ status, onDeleted, onInUse }) {
 
   async function askToDelete() {
     const title = t('deleteQuestion', { name: status.name });
-    if (await confirm({ title, confirmLabel: t('common:actions.delete') })) remove.mutate();
+    // One with leads is refused, and is asked about when its leads are moved.
+    if (leadCount > 0 || (await confirm({ title, confirmLabel: t('common:actions.delete') })))
+      remove.mutate();
   }
 
   return (

@@ -38,7 +38,14 @@ export default function StatusSheet({ status, leadCount, onInUse, onClose }) {
         />
       )}
       <Field name="color" as={ColorField} label={t('fields.color')} />
-      {id && <DeleteStatusButton status={status} onDeleted={onClose} onInUse={onInUse} />}
+      {id && (
+        <DeleteStatusButton
+          status={status}
+          leadCount={leadCount}
+          onDeleted={onClose}
+          onInUse={onInUse}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -13,11 +13,12 @@ export default function AttentionScreen() {
   const summary = useAttention().data;
   const [attention, setAttention] = useState('any');
   const preset = useMemo(() => ({ attention }), [attention]);
+  const hasTabs = summary && (attention !== 'any' || Object.values(summary.reasons).some(Boolean));
   return (
     <LeadBrowser
       title={t('title')}
       preset={preset}
-      tabs={<ReasonTabs summary={summary} value={attention} onChange={setAttention} />}
+      tabs={hasTabs && <ReasonTabs summary={summary} value={attention} onChange={setAttention} />}
       action={isAdmin && summary && <QuietDaysButton quietDays={summary.quietDays} />}
       empty={
         <EmptyState

@@ -31,7 +31,7 @@ const HEADINGS = {
   ],
   source: [
     '(lead |original (traffic )?)?source|(origen|fuente)( del? .+)?|स्रोत',
-    '(source )?channel|canal',
+    '(source )?channel|canal|heard (from|via|about us)|(how|where) did (you|they) (hear|find)( .+)?|como nos (conocio|conociste|encontro)',
   ],
   value: [
     '((est|estimated|expected|deal|lead|opportunity|potential) )?(value|amount)|deal size|(valor|importe|monto)( estimado)?|(अनुमानित )?(मूल्य|राशि|रकम)',

@@ -53,7 +53,7 @@ export function readImport(table, { mapping, organisation, statuses, people, use
     mapping.statuses,
   );
   const owners = createMatcher(
-    people.map(({ id, name, email }) => ({ id, names: [name, email ?? name] })),
+    people.map(({ id, name, email }) => ({ id, names: [name, name.split(' ')[0], email ?? name] })),
     mapping.owners,
   );
   const readRow = createRowReader({
