@@ -1,7 +1,16 @@
 import fs from 'node:fs';
 import { mock } from 'node:test';
 import { TEST_PASSWORD } from '@punchline/dev/testing/company.js';
-import { button, fillIn, openFromMore, openTab, pickDate, tap, text } from './support/actions.js';
+import {
+  button,
+  field,
+  fillIn,
+  openFromMore,
+  openTab,
+  pickDate,
+  tap,
+  text,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('check 1: a fresh install signs up, becomes Admin and has no leads yet', async ({
@@ -78,4 +87,20 @@ test('a server whose disk is full is still known for a Punchline server', async 
   await tap(page, 'Connect');
   expect((await refused).url()).toBe(`${server.url}/health`);
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('Change keeps the server’s address, and the return key moves through Sign in', async ({
+  openApp,
+  server,
+  company,
+}) => {
+  const page = await openApp();
+  await tap(page, 'Change');
+  await expect(field(page, 'Server address')).toHaveValue(server.url);
+  await tap(page, 'Connect');
+  await fillIn(page, { Email: company.employee.email });
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Password')).toBeFocused();
+  await page.keyboard.type(`${TEST_PASSWORD}\n`);
+  await expect(text(page, 'Hello, Eve')).toBeVisible();
 });

@@ -1,24 +1,28 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import mark from '../../../assets/mark.png';
 import { themedStyles, useTheme } from '../../constants/theme.js';
 import Card from '../ui/Card.js';
 import IconButton from '../ui/IconButton.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
+import Brand from './Brand.js';
 import ServerLine from './ServerLine.js';
 
-export default function EntryPage({ title, subtitle, hideServer, onBack, children }) {
+export default function EntryPage({ title, subtitle, hideServer, onBack, below, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
   return (
     <LinearGradient role="main" colors={[colors.navy, colors.blue]} style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <KeyboardAwareScrollView bottomOffset={80} keyboardShouldPersistTaps="handled">
+        <KeyboardAwareScrollView
+          bottomOffset={80}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={!onBack && styles.centred}
+        >
           <View style={styles.content}>
             {onBack ? (
               <IconButton
@@ -29,15 +33,7 @@ export default function EntryPage({ title, subtitle, hideServer, onBack, childre
                 style={styles.back}
               />
             ) : (
-              <Stack gap="xs" style={styles.brand}>
-                <Image aria-hidden source={mark} style={styles.mark} />
-                <Text variant="display" color="onBrand">
-                  {t('appName')}
-                </Text>
-                <Text color="onBrandMuted" centered>
-                  {t('tagline')}
-                </Text>
-              </Stack>
+              <Brand />
             )}
             <Card style={styles.card}>
               <Stack gap="xs">
@@ -49,6 +45,7 @@ export default function EntryPage({ title, subtitle, hideServer, onBack, childre
               </Stack>
               {children}
             </Card>
+            {below}
           </View>
         </KeyboardAwareScrollView>
       </SafeAreaView>
@@ -56,11 +53,10 @@ export default function EntryPage({ title, subtitle, hideServer, onBack, childre
   );
 }
 
-const useStyles = themedStyles(({ colors, column, radii, spacing }) => ({
+const useStyles = themedStyles(({ colors, column, spacing }) => ({
   fill: { flex: 1 },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   content: { ...column, maxWidth: 480, gap: spacing.edge, padding: spacing.edge },
   back: { backgroundColor: colors.brandGlass },
-  brand: { alignItems: 'center', paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  mark: { width: 72, height: 72 },
-  card: { gap: spacing.lg, padding: spacing.edge, borderRadius: radii.sheet },
+  card: { gap: spacing.lg, padding: spacing.edge },
 }));

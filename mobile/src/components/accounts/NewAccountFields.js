@@ -9,12 +9,13 @@ export default function NewAccountFields() {
     <>
       <Field
         name="name"
+        next="email"
         label={t('fields.name')}
         kind="name"
         icon="person-outline"
         autoComplete="name"
       />
-      <EmailField />
+      <EmailField next="password" />
       <PasswordField isNew />
     </>
   );

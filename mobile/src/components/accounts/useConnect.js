@@ -8,17 +8,21 @@ import { useSession } from '../../store/SessionContext.js';
 export function useConnect() {
   const { t } = useTranslation('accounts');
   const { chooseServer } = useSession();
-  const { mutateAsync, isPending, data } = useMutation({
+  const {
+    mutateAsync,
+    isPending,
+    data: fault,
+  } = useMutation({
     async mutationFn(address) {
       const serverUrl = readServerUrl(address);
-      const answered = serverUrl !== null && (await isPunchlineServer(serverUrl));
-      if (answered) chooseServer(serverUrl);
-      return answered;
+      if (!serverUrl) return 'accounts:server.notAnAddress';
+      if (!(await isPunchlineServer(serverUrl))) return 'accounts:server.notFound';
+      chooseServer(serverUrl);
     },
   });
   return {
-    connect: mutateAsync,
+    connect: async (address) => !(await mutateAsync(address)),
     isConnecting: isPending,
-    error: data === false ? t('server.notFound') : undefined,
+    error: fault && t(fault),
   };
 }

@@ -19,7 +19,7 @@ export default function JoinFormScreen({ code, onBack }) {
       onBack={onBack}
     >
       <FormProvider {...form}>
-        <Field name="code" label={t('fields.code')} kind="code" icon="ticket-outline" />
+        <Field name="code" next="name" label={t('fields.code')} kind="code" icon="ticket-outline" />
         <NewAccountFields />
         <SubmitButton write={join} label={t('join.submit')} />
       </FormProvider>

@@ -6,10 +6,10 @@ import { useConnect } from '../../components/accounts/useConnect.js';
 import Button from '../../components/ui/Button.js';
 import TextField from '../../components/ui/TextField.js';
 
-export default function ServerScreen({ navigation }) {
+export default function ServerScreen({ navigation, lastUrl = '' }) {
   const { t } = useTranslation('accounts');
   const { connect, isConnecting, error } = useConnect();
-  const [address, setAddress] = useState('');
+  const [address, setAddress] = useState(lastUrl);
 
   async function submit() {
     const invite = readInviteLink(address);
@@ -26,6 +26,7 @@ export default function ServerScreen({ navigation }) {
         placeholder="punchline.example.com"
         value={address}
         onChange={setAddress}
+        enterKeyHint="go"
         onSubmitEditing={submit}
         error={error}
       />

@@ -1,9 +1,10 @@
 import { signInSchema } from '@punchline/rules/schemas/accounts';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useServerOptions, useSignIn } from '../../api/accounts.js';
+import { useSignIn } from '../../api/accounts.js';
 import EmailField from '../../components/accounts/EmailField.js';
 import EntryPage from '../../components/accounts/EntryPage.js';
+import NewHereCard from '../../components/accounts/NewHereCard.js';
 import PasswordField from '../../components/accounts/PasswordField.js';
 import Button from '../../components/ui/Button.js';
 import Stack from '../../components/ui/Stack.js';
@@ -16,14 +17,14 @@ export default function SignInScreen({ navigation }) {
   const email = useSession().carriedOver?.email ?? '';
   const form = useSchemaForm(signInSchema, { email, password: '' });
   const signIn = useSignIn(form);
-  const options = useServerOptions();
   return (
     <EntryPage
       title={t('signIn.title')}
       subtitle={t(email ? 'signIn.signedOut' : 'signIn.subtitle')}
+      below={<NewHereCard />}
     >
       <FormProvider {...form}>
-        <EmailField />
+        <EmailField next="password" />
         <PasswordField
           enterKeyHint="go"
           onSubmitEditing={form.handleSubmit((values) => signIn.mutate(values))}
@@ -35,19 +36,6 @@ export default function SignInScreen({ navigation }) {
             label={t('signIn.forgot')}
             onPress={() => navigation.navigate('Forgot', { email: form.getValues('email') })}
           />
-          <Button
-            variant="soft"
-            icon="ticket-outline"
-            label={t('signIn.join')}
-            onPress={() => navigation.navigate('Join')}
-          />
-          {options.data?.signUpOpen !== false && (
-            <Button
-              variant="plain"
-              label={t('signIn.signUp')}
-              onPress={() => navigation.navigate('SignUp')}
-            />
-          )}
         </Stack>
       </FormProvider>
     </EntryPage>
