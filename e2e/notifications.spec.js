@@ -33,3 +33,22 @@ test('a tap on a notification opens its record, or says that it is gone', async 
     await tap(page, 'Back');
   }
 });
+
+test('notifications are listed under the business’s days', async ({
+  openApp,
+  company,
+  setTime,
+}) => {
+  const postedAt = {
+    Parking: '2027-03-08T23:50Z',
+    Uniforms: '2027-03-09T00:10Z',
+    Party: '2027-03-09T10:00Z',
+  };
+  for (const [title, instant] of Object.entries(postedAt)) {
+    await setTime(instant);
+    await company.admin.post('/announcements', { title, body: 'News' });
+  }
+  const page = await openApp(company.employee, { path: '/notifications' });
+  await expect(page.getByRole('main')).toContainText(/Today.*Party.*Uniforms.*Yesterday.*Parking/);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Today', 'Yesterday']);
+});

@@ -15,7 +15,6 @@ export default function AnnouncementRow({
       icon="megaphone-outline"
       tone="violet"
       title={title}
-      detail={[format.dateTime(at), teamName].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Announcement', { id })}
     >
       {!brief && (
@@ -23,6 +22,9 @@ export default function AnnouncementRow({
           {body.replace(/\s+/g, ' ')}
         </Text>
       )}
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {[format.dateTime(at), teamName].filter(Boolean).join(' · ')}
+      </Text>
     </ListRow>
   );
 }

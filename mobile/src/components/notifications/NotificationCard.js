@@ -38,7 +38,7 @@ export default function NotificationCard({ notification }) {
             {text}
           </Text>
           <Text variant="caption" color="muted">
-            {format.dateTime(at)}
+            {format.time(at)}
           </Text>
         </Stack>
       </Touchable>

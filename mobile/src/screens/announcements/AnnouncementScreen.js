@@ -21,7 +21,6 @@ export default function AnnouncementScreen({ navigation, route }) {
       title: t('delete.title'),
       message: t('delete.message'),
       confirmLabel: t('common:actions.delete'),
-      tone: 'danger',
     });
     if (confirmed) remove.mutate(route.params.id);
   }

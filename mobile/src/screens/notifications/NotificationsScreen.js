@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkAllRead, useNotifications, useUnreadCount } from '../../api/notifications.js';
-import NotificationCard from '../../components/notifications/NotificationCard.js';
+import NotificationList from '../../components/notifications/NotificationList.js';
 import Button from '../../components/ui/Button.js';
-import EmptyState from '../../components/ui/EmptyState.js';
-import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 
@@ -35,17 +33,7 @@ export default function NotificationsScreen() {
         )
       }
     >
-      <PagedList
-        query={notifications}
-        empty={
-          <EmptyState
-            icon="notifications-outline"
-            title={t('empty.title')}
-            message={t('empty.message')}
-          />
-        }
-        renderItem={(notification) => <NotificationCard notification={notification} />}
-      />
+      <NotificationList query={notifications} />
     </Screen>
   );
 }
