@@ -71,10 +71,18 @@ test('A2: an invite into a team made on the spot is taken up on a phone that is 
   const office = await openApp(company.admin, { path: '/invite' });
   await office.getByRole('radio', { name: 'Supervisor' }).click();
   await tap(office, 'New team');
+  await fillIn(office, { 'Team name': 'sales' });
+  await tap(office, 'Save');
+  await expect(text(office.getByRole('dialog'), 'Another team has this name.')).toBeVisible();
   await fillIn(office, { 'Team name': 'Shop' });
   await tap(office, 'Save');
   await expect(button(office, 'Team: Shop')).toBeVisible();
+  await expect(text(office, 'They will supervise this team.')).toBeVisible();
+  await fillIn(office, { 'Who is it for?': 'Nia Cole' });
   await tap(office, 'Create invite');
+  await expect(office.getByRole('dialog', { name: 'Invite for Nia Cole' })).toBeVisible();
+  await expect(text(office, 'Nia Cole')).toBeVisible();
+  expect(await accessibilityFaults(office)).toEqual([]);
   const code = await text(office.getByRole('dialog'), /^\w{4}-\w{4}$/).textContent();
 
   const path = `/join?${new URLSearchParams({ server: server.url, code })}`;
@@ -85,8 +93,9 @@ test('A2: an invite into a team made on the spot is taken up on a phone that is 
   await tap(phone, 'Sign out and join');
   await expect(field(phone, 'Invite code')).toHaveValue(code);
   await fillIn(phone, { 'Your name': 'Nia', Email: 'nia@example.com', Password: TEST_PASSWORD });
-  await tap(phone, 'Join');
+  await Promise.all([text(office, 'Nia has joined.').waitFor(), tap(phone, 'Join')]);
   await expect(text(phone, 'Hello, Nia')).toBeVisible();
+  await expect(office.getByRole('dialog')).toHaveCount(0);
   expect((await company.admin.get('/teams')).items).toContainEqual(
     expect.objectContaining({ name: 'Shop', supervisorName: 'Nia' }),
   );

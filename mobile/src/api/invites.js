@@ -1,4 +1,4 @@
-import { usePagedList } from './reads.js';
+import { usePagedList, useResource } from './reads.js';
 import { useWrite } from './useWrite.js';
 
 const INVITES = ['invite.changed'];
@@ -7,6 +7,8 @@ const useInviteWrite = (request, options) => useWrite({ request, changes: INVITE
 
 export const useOpenInvites = () =>
   usePagedList('/invites', { params: { state: 'open' }, live: [...INVITES, 'people.changed'] });
+
+export const useInvite = (id) => useResource(`/invites/${id}`, { live: ['people.changed'] });
 
 export const useCreateInvite = (options) =>
   useInviteWrite((api, invite) => api.post('/invites', invite), options);

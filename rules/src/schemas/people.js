@@ -27,7 +27,12 @@ const teamFields = { name, supervisorId: optional(id) };
 export const teamSchema = z.object({ ...teamFields, clientId: clientId.optional() });
 export const teamChangeSchema = z.object({ ...teamFields, ...scheduleChange }).partial();
 
-export const inviteSchema = z.object({ role, teamId: optional(id), clientId: clientId.optional() });
+export const inviteSchema = z.object({
+  role,
+  teamId: optional(id),
+  meantFor: optional(name),
+  clientId: clientId.optional(),
+});
 export const inviteQuery = z.object({
   ...page,
   state: z.enum(['open', 'used', 'expired']).optional(),

@@ -2,6 +2,7 @@ import { sql } from '../db/sql.js';
 
 const INVITES = `
   SELECT invites.*, teams.name AS teamName,
+    (SELECT name FROM users WHERE id = usedBy) AS usedByName,
     CASE WHEN usedBy IS NOT NULL THEN 'used' WHEN expiresAt > @now THEN 'open' ELSE 'expired' END AS state
   FROM invites LEFT JOIN teams ON teams.id = invites.teamId`;
 
@@ -24,8 +25,8 @@ export const invitesBefore = (db, query) =>
 export const insertInvite = (db, invite) =>
   sql(
     db,
-    `INSERT INTO invites (id, orgId, code, role, teamId, createdBy, expiresAt, clientId)
-     VALUES (@id, @orgId, @code, @role, @teamId, @createdBy, @expiresAt, @clientId)`,
+    `INSERT INTO invites (id, orgId, code, role, teamId, meantFor, createdBy, expiresAt, clientId)
+     VALUES (@id, @orgId, @code, @role, @teamId, @meantFor, @createdBy, @expiresAt, @clientId)`,
   ).run(invite);
 
 export const markInviteMailed = (db, id, email) =>

@@ -50,9 +50,10 @@ export function listInvites(context, { orgId }, { state = null, limit, cursor })
   });
 }
 
-export const createInvite = (context, actor, { role, teamId = null, clientId = null }) =>
+export const createInvite = (context, actor, fields) =>
   context.transaction(() => {
     const { db } = context;
+    const { role, teamId = null, meantFor = null, clientId = null } = fields;
     const { orgId } = actor;
     const now = context.clock();
     const repeated = findInviteByClientId(db, { orgId, clientId, now });
@@ -65,6 +66,7 @@ export const createInvite = (context, actor, { role, teamId = null, clientId = n
       orgId,
       role,
       teamId,
+      meantFor,
       clientId,
       code: readableCode(CODE_LENGTH),
       createdBy: actor.id,

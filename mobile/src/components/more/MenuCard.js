@@ -38,7 +38,6 @@ export default function MenuCard({ routes }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.xs },
   tile: {
-    width: '33.3%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,

@@ -13,7 +13,7 @@ export default function InviteRow({ invite, onPress }) {
     <Card flush>
       <ListRow
         icon={invite.mailedTo ? 'mail-outline' : 'ticket-outline'}
-        title={invite.mailedTo ?? groupedCode(invite.code)}
+        title={invite.meantFor ?? invite.mailedTo ?? groupedCode(invite.code)}
         detail={describePlace(t, invite, t('invite.until', { day }))}
         onPress={onPress}
       />

@@ -1,8 +1,8 @@
 import { groupedCode, inviteLink } from '@punchline/rules/inviteLinks';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerOptions } from '../../api/accounts.js';
-import { useRevokeInvite } from '../../api/invites.js';
+import { useInvite, useRevokeInvite } from '../../api/invites.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useConfirm } from '../../store/ConfirmContext.js';
 import { useServices } from '../../store/ServicesContext.js';
@@ -12,6 +12,7 @@ import HeroCard from '../ui/HeroCard.js';
 import Sheet from '../ui/Sheet.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
+import { showToast } from '../ui/toast.js';
 import { describePlace } from './describePlace.js';
 import InviteMailSheet from './InviteMailSheet.js';
 
@@ -26,6 +27,13 @@ export default function InviteSheet({ invite, onClose }) {
   const [mailing, setMailing] = useState(false);
   const code = groupedCode(invite.code);
   const link = invite.link ?? inviteLink(serverUrl, invite.code);
+  const joiner = useInvite(invite.id).data?.usedByName;
+
+  useEffect(() => {
+    if (!joiner) return;
+    onClose();
+    showToast({ message: t('invite.joined', { name: joiner }) });
+  }, [joiner, onClose, t]);
 
   const share = () =>
     shareText(t('invite.message', { organisation: organisation.name, link, code }));
@@ -40,7 +48,10 @@ export default function InviteSheet({ invite, onClose }) {
   }
 
   return (
-    <Sheet title={t('invite.ready')} onClose={onClose}>
+    <Sheet
+      title={t(invite.meantFor ? 'invite.for' : 'invite.ready', { name: invite.meantFor })}
+      onClose={onClose}
+    >
       <HeroCard>
         <Text variant="label" color="onBrandMuted" centered>
           {describePlace(t, invite)}

@@ -1,6 +1,7 @@
 import { ROLES } from '@punchline/rules/schemas/people';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useTeams } from '../../api/people.js';
 import ChoiceChips from '../ui/ChoiceChips.js';
 import Field from '../ui/Field.js';
 import TeamField from './TeamField.js';
@@ -8,7 +9,10 @@ import TeamField from './TeamField.js';
 /** A form's `role` and `teamId`. */
 export default function PlaceFields({ teamName }) {
   const { t } = useTranslation('people');
-  const role = useWatch({ name: 'role' });
+  const [role, teamId] = useWatch({ name: ['role', 'teamId'] });
+  const { dirtyFields } = useFormState();
+  const isVacant = useTeams().data?.some((team) => team.id === teamId && !team.supervisorId);
+  const takesTeamOn = role === 'supervisor' && isVacant && (dirtyFields.role || dirtyFields.teamId);
   const roles = ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }));
   return (
     <>
@@ -19,7 +23,13 @@ export default function PlaceFields({ teamName }) {
         hint={t(`roleHints.${role}`)}
         options={roles}
       />
-      <Field name="teamId" as={TeamField} label={t('team')} fallback={teamName} />
+      <Field
+        name="teamId"
+        as={TeamField}
+        label={t('team')}
+        hint={takesTeamOn ? t('teams.takenOn') : undefined}
+        fallback={teamName}
+      />
     </>
   );
 }

@@ -19,7 +19,11 @@ export default function TeamField(field) {
         <Button variant="plain" icon="add" label={t('teams.new')} onPress={() => setAdding(true)} />
       </Row>
       {adding && (
-        <TeamSheet onSaved={(team) => field.onChange(team.id)} onClose={() => setAdding(false)} />
+        <TeamSheet
+          nameOnly
+          onSaved={(team) => field.onChange(team.id)}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Stack>
   );

@@ -1,5 +1,4 @@
 import { MANAGERS, teamSchema } from '@punchline/rules/schemas/people';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { usePeople, useSaveTeam } from '../../api/people.js';
@@ -9,11 +8,10 @@ import FormSheet from '../ui/FormSheet.js';
 import SelectField from '../ui/SelectField.js';
 
 /** Edits `team`, or adds one. */
-export default function TeamSheet({ team, onSaved, onClose }) {
+export default function TeamSheet({ team, nameOnly, onSaved, onClose }) {
   const { t } = useTranslation('people');
   const { id, name = '', supervisorId = null, supervisorName } = team ?? {};
-  const [clientId] = useState(() => uuid());
-  const form = useSchemaForm(teamSchema, { name, supervisorId, clientId });
+  const form = useSchemaForm(teamSchema, { name, supervisorId, clientId: uuid() });
   const save = useSaveTeam(id, {
     form,
     onSuccess(saved) {
@@ -32,14 +30,16 @@ export default function TeamSheet({ team, onSaved, onClose }) {
       onClose={onClose}
     >
       <Field name="name" label={t('teams.name')} kind="name" />
-      <Field
-        name="supervisorId"
-        as={SelectField}
-        label={t('common:roles.supervisor')}
-        hint={t('teams.supervisorHint')}
-        options={[{ value: null, label: t('teams.noSupervisor') }, ...candidates]}
-        fallback={supervisorName}
-      />
+      {!nameOnly && (
+        <Field
+          name="supervisorId"
+          as={SelectField}
+          label={t('common:roles.supervisor')}
+          hint={t('teams.supervisorHint')}
+          options={[{ value: null, label: t('teams.noSupervisor') }, ...candidates]}
+          fallback={supervisorName}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import { useCreateInvite, useOpenInvites } from '../../api/invites.js';
 import InviteRow from '../../components/people/InviteRow.js';
 import InviteSheet from '../../components/people/InviteSheet.js';
 import PlaceFields from '../../components/people/PlaceFields.js';
+import Field from '../../components/ui/Field.js';
 import PagedList from '../../components/ui/PagedList.js';
 import Screen from '../../components/ui/Screen.js';
 import Section from '../../components/ui/Section.js';
@@ -15,16 +16,21 @@ import SubmitButton from '../../components/ui/SubmitButton.js';
 import Text from '../../components/ui/Text.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
-export default function InviteScreen() {
+export default function InviteScreen({ route }) {
   const { t } = useTranslation('people');
   const invites = useOpenInvites();
   const [shown, setShown] = useState(null);
-  const [clientId] = useState(() => uuid());
-  const form = useSchemaForm(inviteSchema, { role: 'employee', teamId: null, clientId });
+  const form = useSchemaForm(inviteSchema, {
+    meantFor: '',
+    role: 'employee',
+    teamId: route.params?.teamId ?? null,
+    clientId: uuid(),
+  });
   const create = useCreateInvite({
     form,
     onSuccess(invite) {
       form.setValue('clientId', uuid());
+      form.setValue('meantFor', '');
       setShown(invite);
     },
   });
@@ -39,6 +45,12 @@ export default function InviteScreen() {
           query={invites}
           header={
             <Stack gap="edge">
+              <Field
+                name="meantFor"
+                label={t('invite.meantFor')}
+                hint={t('invite.meantForHint')}
+                kind="name"
+              />
               <PlaceFields />
               <Section title={t('invite.open')} />
             </Stack>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '../../api/people.js';
 import PersonRow from '../../components/people/PersonRow.js';
+import Banner from '../../components/ui/Banner.js';
 import Card from '../../components/ui/Card.js';
 import EmptyState from '../../components/ui/EmptyState.js';
 import IconButton from '../../components/ui/IconButton.js';
@@ -21,6 +22,17 @@ export default function PeopleScreen({ navigation }) {
   const active = found.filter((person) => person.active);
   const deactivated = found.filter((person) => !person.active);
   const invite = () => navigation.navigate('Invite');
+  const header = (
+    <>
+      {people.data?.length === 1 && (
+        <Banner
+          message={t(isAdmin ? 'list.onlyYou' : 'list.nobodyToSupervise')}
+          action={isAdmin && { label: t('checklist.invited.title'), onPress: invite }}
+        />
+      )}
+      <Section title={t('list.active', { count: active.length })} />
+    </>
+  );
   return (
     <Screen
       title={t('list.title')}
@@ -35,9 +47,7 @@ export default function PeopleScreen({ navigation }) {
       <PagedList
         query={people}
         items={[...active, ...deactivated]}
-        header={
-          active.length > 0 ? <Section title={t('list.active', { count: active.length })} /> : null
-        }
+        header={active.length > 0 ? header : null}
         empty={
           <EmptyState icon="search" title={t('list.noMatch')} message={t('list.noMatchMessage')} />
         }
