@@ -87,3 +87,28 @@ test("a new Admin's checklist goes away once its steps are taken", async ({ open
   await expect(text(page, 'Hello, Ada')).toBeVisible();
   await expect(text(page, 'Get started')).toHaveCount(0);
 });
+
+test('Business settings shows the working days, and leads to the schedule that changes them', async ({
+  openApp,
+  company,
+}) => {
+  const { admin } = company;
+  const page = await openApp(admin, { path: '/organisation', locale: 'en-GB' });
+  await expect(button(page, 'Work starts at: 9:00')).toBeVisible();
+  await tap(page, 'Working days: Mon – Fri');
+  await expect(page.getByRole('heading', { name: 'Schedules', exact: true })).toBeVisible();
+
+  const shop = { name: 'Shop', workdays: [1, 2, 3, 4, 5, 6], start: '08:00', end: '16:00' };
+  const { id: scheduleId } = await admin.post('/schedules', shop);
+  await admin.patch('/schedule-assignment', { scheduleId });
+  await tap(page, 'Back');
+  await expect(button(page, 'Working days: Mon – Sat · 8:00 – 16:00')).toBeVisible();
+  await expect(button(page, /^Work starts at/)).toHaveCount(0);
+});
+
+test('a team’s screen starts an invite into that team', async ({ openApp, company }) => {
+  const page = await openApp(company.admin, { path: `/teams/${company.team.id}` });
+  await tap(page, 'Invite to this team');
+  await tap(page, 'Create invite');
+  await expect(text(page.getByRole('dialog'), 'Employee · Sales')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { MINUTE } from '@punchline/rules/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import Card from '../ui/Card.js';
@@ -8,6 +9,8 @@ import Text from '../ui/Text.js';
 export default function ChangedFiguresCard({ name, changes }) {
   const { t } = useTranslation('organisation');
   const format = useFormat();
+  const show = (figure, value) =>
+    figure === 'lateMinutes' ? format.duration(value * MINUTE) : format.number(value);
   return (
     <Card>
       <Stack gap="xs">
@@ -16,7 +19,7 @@ export default function ChangedFiguresCard({ name, changes }) {
           <DetailRow
             key={figure}
             label={t(`figures.${figure}`)}
-            value={`${format.number(before)} → ${format.number(after)}`}
+            value={`${show(figure, before)} → ${show(figure, after)}`}
           />
         ))}
       </Stack>

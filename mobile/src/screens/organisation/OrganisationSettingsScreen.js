@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRegionOptions } from '../../api/organisation.js';
-import { useSchedules } from '../../api/schedules.js';
 import SettingsForm from '../../components/organisation/SettingsForm.js';
-import DateField from '../../components/ui/DateField.js';
+import WorkingWeekFields from '../../components/organisation/WorkingWeekFields.js';
 import Field from '../../components/ui/Field.js';
 import Section from '../../components/ui/Section.js';
 import SelectField from '../../components/ui/SelectField.js';
@@ -13,7 +12,6 @@ export default function OrganisationSettingsScreen() {
   const { t } = useTranslation('organisation');
   const { organisation } = useSession();
   const regions = useRegionOptions().data;
-  const hasSchedules = useSchedules().data?.length > 0;
   const field = (name) => ({ name, label: t(`fields.${name}`) });
   const choice = (name) => ({ ...field(name), as: SelectField, fallback: organisation[name] });
   const otherSettings = (
@@ -36,14 +34,9 @@ export default function OrganisationSettingsScreen() {
   return (
     <SettingsForm title={t('title')} otherSettings={otherSettings}>
       <Section title={t('sections.day')}>
-        <Field {...choice('timeZone')} options={regions?.timeZones} />
-        <Field
-          {...field('workStart')}
-          as={DateField}
-          mode="time"
-          hint={hasSchedules ? t('hints.workStart') : undefined}
-        />
+        <WorkingWeekFields />
         <Field {...field('lateGraceMin')} kind="integer" hint={t('hints.lateGraceMin')} />
+        <Field {...choice('timeZone')} options={regions?.timeZones} />
       </Section>
     </SettingsForm>
   );
