@@ -17,6 +17,9 @@ function formatter(kind, locale, options) {
   return formatters.get(key);
 }
 
+/** For a date that stands as a title: Spanish writes days and months in lower case. */
+export const capitalised = (text) => text.replace(/^./, (first) => first.toUpperCase());
+
 /** An `instant` is ISO text or milliseconds. Days, months and times of day are as in the API. */
 export function createFormat({ locale, uses24hourClock, organisation, t }) {
   const show = (text, options) =>

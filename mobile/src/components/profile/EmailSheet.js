@@ -13,7 +13,7 @@ export default function EmailSheet({ onClose }) {
   const change = useChangeEmail({ form, onSuccess: onClose });
   return (
     <FormSheet title={t('profile.changeEmail')} form={form} write={change} onClose={onClose}>
-      <EmailField hint={t('profile.emailHint')} />
+      <EmailField next="password" hint={t('profile.emailHint')} />
       <PasswordField label={t('fields.currentPassword')} />
     </FormSheet>
   );

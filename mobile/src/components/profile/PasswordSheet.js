@@ -20,7 +20,7 @@ export default function PasswordSheet({ onClose }) {
   return (
     <FormSheet title={t('password.title')} form={form} write={change} onClose={onClose}>
       <Text color="muted">{t('password.note')}</Text>
-      <PasswordField label={t('fields.currentPassword')} />
+      <PasswordField next="newPassword" label={t('fields.currentPassword')} />
       <PasswordField isNew name="newPassword" label={t('fields.newPassword')} />
     </FormSheet>
   );

@@ -1,9 +1,8 @@
 import { fold } from '@punchline/rules/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Icon from './Icon.js';
 import ListCard from './ListCard.js';
-import ListRow from './ListRow.js';
+import OptionRow from './OptionRow.js';
 import SearchField from './SearchField.js';
 import Sheet from './Sheet.js';
 import Text from './Text.js';
@@ -34,14 +33,12 @@ export default function OptionSheet({ title, options, value, onChoose, onClose }
       {matches.length > 0 && (
         <ListCard>
           {shown.map((option) => (
-            <ListRow
+            <OptionRow
               key={String(option.value)}
-              role="radio"
-              aria-checked={option.value === value}
+              chosen={option.value === value}
               leading={option.leading}
               title={option.label}
               detail={option.detail}
-              trailing={option.value === value && <Icon name="checkmark-circle" color="primary" />}
               onPress={() => choose(option)}
             />
           ))}

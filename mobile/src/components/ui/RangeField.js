@@ -1,5 +1,6 @@
 import { addDays, addMonths, monthOf, monthRange } from '@punchline/rules/time';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import DateField from './DateField.js';
 import Row from './Row.js';
@@ -41,15 +42,15 @@ export default function RangeField({ value, onChange, presets = Object.keys(PRES
         error={error}
       />
       {value.preset === 'custom' && (
-        <Row gap="md" align="flex-start">
-          <Stack grow>
+        <Row wrap gap="md" align="flex-start">
+          <Stack style={styles.date}>
             <DateField
               label={t('range.from')}
               value={from}
               onChange={(date) => setDates(date, date > to ? date : to)}
             />
           </Stack>
-          <Stack grow>
+          <Stack style={styles.date}>
             <DateField
               label={t('range.to')}
               value={to}
@@ -61,3 +62,5 @@ export default function RangeField({ value, onChange, presets = Object.keys(PRES
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 150 } });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { capitalised } from '../../locales/format.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
 import Text from './Text.js';
@@ -16,7 +17,7 @@ export default function Stepper({ label, onStep, hasPrevious = true, hasNext = t
         onPress={() => onStep(-1)}
       />
       <Text variant="heading" centered aria-live="polite" style={styles.label}>
-        {label}
+        {capitalised(String(label))}
       </Text>
       <IconButton
         icon="chevron-forward"

@@ -30,6 +30,7 @@ export default function DeleteAccountScreen() {
         refreshable={false}
         footer={<SubmitButton write={deletion} tone="danger" label={t('deletion.submit')} />}
       >
+        <DeletionWarnings />
         <ListCard>
           <ListRow
             icon="trash-outline"
@@ -43,7 +44,6 @@ export default function DeleteAccountScreen() {
             detail={t('deletion.keptDetail')}
           />
         </ListCard>
-        <DeletionWarnings />
         <PasswordField label={t('fields.currentPassword')} />
       </Screen>
     </FormProvider>

@@ -1,9 +1,8 @@
 import { LANGUAGES } from '@punchline/rules/languages';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Icon from '../../components/ui/Icon.js';
 import ListCard from '../../components/ui/ListCard.js';
-import ListRow from '../../components/ui/ListRow.js';
+import OptionRow from '../../components/ui/OptionRow.js';
 import Screen from '../../components/ui/Screen.js';
 import Text from '../../components/ui/Text.js';
 import { useLanguage } from '../../store/LanguageContext.js';
@@ -16,14 +15,12 @@ export default function LanguageScreen() {
       <View role="radiogroup" aria-label={t('language.title')}>
         <ListCard>
           {[null, ...LANGUAGES].map((language) => (
-            <ListRow
+            <OptionRow
               key={String(language)}
-              role="radio"
-              aria-checked={language === chosen}
+              chosen={language === chosen}
               title={
                 language ? t('language.ownName', { lng: language }) : t('language.followPhone')
               }
-              trailing={language === chosen && <Icon name="checkmark-circle" color="primary" />}
               onPress={() => choose(language)}
             />
           ))}
