@@ -44,12 +44,17 @@ const addDateFormat = (name, options, toTimestamp) =>
   });
 
 // Stored texts keep plain values, which become words in the reader's language:
-// {{date, day}}, {{month, month}}, {{time, clock}}, {{count, number}} and {{key, term}}.
+// {{date, day}}, {{month, month}}, {{time, clock}}, {{count, number}}, {{key, term}} and {{keys, terms}}.
 addDateFormat('day', { day: 'numeric', month: 'short', year: 'numeric' }, (date) => date);
 addDateFormat('month', { month: 'long', year: 'numeric' }, (month) => month);
 addDateFormat('clock', { hour: 'numeric', minute: '2-digit' }, (time) => `1970-01-01T${time}Z`);
 addFormat('number', (locale) => new Intl.NumberFormat(locale).format);
-addFormat('term', (locale) => (key) => i18n.t(key, { lng: locale.split('-')[0] }));
+const termIn = (locale) => (key) => i18n.t(key, { lng: locale.split('-')[0] });
+addFormat('term', termIn);
+addFormat(
+  'terms',
+  (locale) => (keys) => new Intl.ListFormat(locale).format(keys.map(termIn(locale))),
+);
 
 const translators = Object.fromEntries(
   LANGUAGES.map((language) => [language, i18n.getFixedT(language)]),

@@ -1,4 +1,4 @@
-import { languageOf, translatorFor } from '../i18n.js';
+import { translatorOf } from '../i18n.js';
 
 /**
  * A refusal that the caller can read. The last part of `key`, the message's name, is the error's
@@ -44,5 +44,5 @@ export const answerError = (log) => (error, request, response, next) => {
   const refusal = toApiError(error);
   if (refusal !== error && refusal.status >= 500)
     log.error({ stack: error.stack }, 'request failed');
-  response.status(refusal.status).json(refusal.toBody(translatorFor(languageOf(request))));
+  response.status(refusal.status).json(refusal.toBody(translatorOf(request)));
 };

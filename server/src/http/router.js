@@ -3,7 +3,7 @@ import { validate } from '@punchline/rules/validate';
 import express from 'express';
 import { rateLimit } from 'express-rate-limit';
 import { actorFor } from '../accounts/sessions.js';
-import { languageOf, translatorFor } from '../i18n.js';
+import { languageOf, translatorOf } from '../i18n.js';
 import { forbidden, ruleBroken, signedOut, tooOften } from './errors.js';
 
 const readJson = express.json({
@@ -31,7 +31,7 @@ const admit = (context, route) => (request, response, next) => {
 
 const answer = (context, route) => async (request, response) => {
   const language = languageOf(request);
-  const t = translatorFor(language);
+  const t = translatorOf(request, language);
   const result = await route.handle({
     context,
     request,
