@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './colors.js';
 import { radii, shadows, sizes, spacing } from './layout.js';
@@ -10,15 +11,19 @@ const shared = { spacing, radii, sizes, shadows, typography, column };
 const light = { ...shared, scheme: 'light', colors: lightColors };
 const dark = { ...shared, scheme: 'dark', colors: darkColors };
 
-export const useTheme = () => (useColorScheme() === 'dark' ? dark : light);
+const ThemeContext = createContext(light);
+
+export function ThemeProvider({ children }) {
+  return <ThemeContext value={useColorScheme() === 'dark' ? dark : light}>{children}</ThemeContext>;
+}
+
+export const useTheme = () => use(ThemeContext);
 
 /** Makes a hook that gives a style sheet for the current theme. */
 export function themedStyles(describe) {
-  const sheets = {
-    light: StyleSheet.create(describe(light)),
-    dark: StyleSheet.create(describe(dark)),
-  };
+  const sheets = {};
+  const sheetFor = (theme) => (sheets[theme.scheme] ??= StyleSheet.create(describe(theme)));
   return function useStyles() {
-    return sheets[useTheme().scheme];
+    return sheetFor(useTheme());
   };
 }

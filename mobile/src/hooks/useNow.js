@@ -1,14 +1,20 @@
 import { MINUTE } from '@punchline/rules/time';
 import { useEffect, useState } from 'react';
+import { useInSight } from '../store/InSightContext.js';
 import { useOnResume } from './useOnResume.js';
 
-/** The current instant, renewed at an interval and on resume. */
+/** The current instant, renewed on resume and at an interval, or each minute while out of sight. */
 export function useNow(interval = MINUTE) {
   const [now, setNow] = useState(Date.now);
+  const pace = useInSight() ? interval : MINUTE;
   useOnResume(() => setNow(Date.now()));
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), interval);
-    return () => clearInterval(timer);
-  }, [interval]);
+    const renew = () => setNow(Date.now());
+    const timer = setInterval(renew, pace);
+    return () => {
+      clearInterval(timer);
+      renew();
+    };
+  }, [pace]);
   return now;
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { InSightProvider } from '../store/InSightContext.js';
 import { useSession } from '../store/SessionContext.js';
 import { routesFor } from './routes.js';
 import TabBar from './TabBar.js';
@@ -11,7 +12,11 @@ const Tab = createBottomTabNavigator();
 // In a browser a covered tab would still take keyboard focus. It is hidden rather than removed,
 // because a list with no size draws all of its rows.
 function TabScene({ children }) {
-  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+  return (
+    <View style={[styles.scene, !useIsFocused() && styles.covered]}>
+      <InSightProvider>{children}</InSightProvider>
+    </View>
+  );
 }
 
 const inScene = ({ children }) => <TabScene>{children}</TabScene>;
@@ -24,8 +29,8 @@ export default function TabNavigator() {
       screenLayout={inScene}
       tabBar={(props) => <TabBar {...props} />}
     >
-      {routesFor(user, tabs).map(({ name, icon, component }) => (
-        <Tab.Screen key={name} name={name} component={component} options={{ icon }} />
+      {routesFor(user, tabs).map(({ name, icon, getComponent }) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} options={{ icon }} />
       ))}
     </Tab.Navigator>
   );

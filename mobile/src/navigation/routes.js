@@ -19,7 +19,7 @@ import { scheduleRoutes } from '../screens/schedules/routes.js';
 import { statusRoutes } from '../screens/statuses/routes.js';
 
 /**
- * The screens above the tabs: `{ name, path, component, roles?, menu? }`. `path` is the screen's
+ * The screens above the tabs: `{ name, path, getComponent, roles?, menu? }`. `path` is the screen's
  * link, and `menu`, `{ section, icon, label }`, lists it under More.
  */
 export const stackRoutes = [

@@ -6,15 +6,20 @@ import MoreScreen from '../screens/more/MoreScreen.js';
 import ReportsScreen from '../screens/reports/ReportsScreen.js';
 
 export const tabs = [
-  { name: 'Home', path: '', icon: 'home', component: HomeScreen },
-  { name: 'Leads', path: 'leads', icon: 'briefcase', component: LeadsScreen },
-  { name: 'Attendance', path: 'attendance', icon: 'calendar', component: AttendanceScreen },
+  { name: 'Home', path: '', icon: 'home', getComponent: () => HomeScreen },
+  { name: 'Leads', path: 'leads', icon: 'briefcase', getComponent: () => LeadsScreen },
+  {
+    name: 'Attendance',
+    path: 'attendance',
+    icon: 'calendar',
+    getComponent: () => AttendanceScreen,
+  },
   {
     name: 'Reports',
     path: 'reports',
     icon: 'bar-chart',
-    component: ReportsScreen,
+    getComponent: () => ReportsScreen,
     roles: MANAGERS,
   },
-  { name: 'More', path: 'more', icon: 'grid', component: MoreScreen },
+  { name: 'More', path: 'more', icon: 'grid', getComponent: () => MoreScreen },
 ];

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Coverable from '../components/ui/Coverable.js';
 import CrashScreen from '../components/ui/CrashScreen.js';
 import ToastHost from '../components/ui/ToastHost.js';
+import { ThemeProvider } from '../constants/theme.js';
 import NavigationProvider from '../navigation/NavigationProvider.js';
 import { AlertsProvider } from './AlertsContext.js';
 import { ConfirmProvider } from './ConfirmContext.js';
@@ -21,26 +22,28 @@ export default function Providers({ services, serverUrl, children }) {
       <ServicesContext value={services}>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <LanguageProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <SessionProvider builtInServerUrl={serverUrl}>
-                  <QueryProvider>
-                    <OutboxProvider>
-                      <NavigationProvider>
-                        <AlertsProvider>
-                          <ConfirmProvider>
-                            <BottomSheetModalProvider>
-                              <Coverable grow>{children}</Coverable>
-                            </BottomSheetModalProvider>
-                          </ConfirmProvider>
-                        </AlertsProvider>
-                      </NavigationProvider>
-                    </OutboxProvider>
-                  </QueryProvider>
-                </SessionProvider>
-              </ErrorBoundary>
-              <ToastHost />
-            </LanguageProvider>
+            <ThemeProvider>
+              <LanguageProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <SessionProvider builtInServerUrl={serverUrl}>
+                    <QueryProvider>
+                      <OutboxProvider>
+                        <NavigationProvider>
+                          <AlertsProvider>
+                            <ConfirmProvider>
+                              <BottomSheetModalProvider>
+                                <Coverable grow>{children}</Coverable>
+                              </BottomSheetModalProvider>
+                            </ConfirmProvider>
+                          </AlertsProvider>
+                        </NavigationProvider>
+                      </OutboxProvider>
+                    </QueryProvider>
+                  </SessionProvider>
+                </ErrorBoundary>
+                <ToastHost />
+              </LanguageProvider>
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </ServicesContext>

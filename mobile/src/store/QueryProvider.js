@@ -1,6 +1,6 @@
 import { DAY } from '@punchline/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager } from '@tanstack/react-query';
+import { onlineManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo } from 'react';
 import { createQueryClient } from '../api/queryClient.js';
@@ -28,6 +28,9 @@ function serializeNewest({ clientState, ...envelope }) {
     });
   return JSON.stringify({ ...envelope, clientState: { mutations: [], queries } });
 }
+
+// Reading the saved cache is quicker than drawing a screen without it first.
+const AfterRestore = ({ children }) => (useIsRestoring() ? null : children);
 
 /** Gives each account its own cache. A saved cache is dropped as soon as the account changes. */
 export default function QueryProvider({ children }) {
@@ -57,7 +60,7 @@ export default function QueryProvider({ children }) {
 
   return (
     <PersistQueryClientProvider key={accountKey} {...cache}>
-      {children}
+      <AfterRestore>{children}</AfterRestore>
     </PersistQueryClientProvider>
   );
 }

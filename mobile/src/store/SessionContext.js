@@ -1,4 +1,5 @@
 import { MANAGERS } from '@punchline/rules/schemas/people';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createClient } from '../api/client.js';
@@ -38,7 +39,9 @@ export function SessionProvider({ builtInServerUrl, children }) {
       api,
       chooseServer: (url) => setSession({ serverUrl: url }),
       signIn: (answer) => setSession({ serverUrl, ...answer }),
-      updateProfile: (profile) => changeThisSession((current) => ({ ...current, ...profile })),
+      // A profile that has not changed keeps the same session, so that nothing is drawn again.
+      updateProfile: (profile) =>
+        changeThisSession((current) => replaceEqualDeep(current, { ...current, ...profile })),
       signOut(invite) {
         // Without a connection the phone still forgets the token, and it lapses on the server.
         api.post('/auth/logout').catch(() => {});

@@ -6,9 +6,9 @@ import WelcomeScreen from './WelcomeScreen.js';
 
 /** The screens for someone who is signed out. */
 export const entryRoutes = [
-  { name: 'SignIn', path: '', component: WelcomeScreen },
-  { name: 'SignUp', path: 'sign-up', component: SignUpScreen },
-  { name: 'Join', path: 'join', component: JoinScreen },
-  { name: 'Forgot', path: 'forgot', component: ForgotScreen },
-  { name: 'Reset', path: 'reset/:email', component: ResetScreen },
+  { name: 'SignIn', path: '', getComponent: () => WelcomeScreen },
+  { name: 'SignUp', path: 'sign-up', getComponent: () => SignUpScreen },
+  { name: 'Join', path: 'join', getComponent: () => JoinScreen },
+  { name: 'Forgot', path: 'forgot', getComponent: () => ForgotScreen },
+  { name: 'Reset', path: 'reset/:email', getComponent: () => ResetScreen },
 ];

@@ -7,14 +7,14 @@ export const announcementRoutes = [
   {
     name: 'Announcements',
     path: 'announcements',
-    component: AnnouncementsScreen,
+    getComponent: () => AnnouncementsScreen,
     menu: { section: 'general', icon: 'megaphone-outline', label: 'announcements:title' },
   },
-  { name: 'Announcement', path: 'announcements/:id', component: AnnouncementScreen },
+  { name: 'Announcement', path: 'announcements/:id', getComponent: () => AnnouncementScreen },
   {
     name: 'AnnouncementForm',
     path: 'announcement-form',
-    component: AnnouncementFormScreen,
+    getComponent: () => AnnouncementFormScreen,
     roles: ADMINS,
   },
 ];

@@ -1,5 +1,9 @@
 import PersonAttendanceScreen from './PersonAttendanceScreen.js';
 
 export const attendanceRoutes = [
-  { name: 'PersonAttendance', path: 'attendance/:userId', component: PersonAttendanceScreen },
+  {
+    name: 'PersonAttendance',
+    path: 'attendance/:userId',
+    getComponent: () => PersonAttendanceScreen,
+  },
 ];

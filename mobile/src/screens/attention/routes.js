@@ -4,7 +4,7 @@ export const attentionRoutes = [
   {
     name: 'NeedsAttention',
     path: 'needs-attention',
-    component: AttentionScreen,
+    getComponent: () => AttentionScreen,
     menu: { section: 'leads', icon: 'flame-outline', label: 'attention:title' },
   },
 ];

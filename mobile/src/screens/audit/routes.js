@@ -5,7 +5,7 @@ export const auditRoutes = [
   {
     name: 'AuditLog',
     path: 'audit-log',
-    component: AuditLogScreen,
+    getComponent: () => AuditLogScreen,
     roles: ADMINS,
     menu: { section: 'organisation', icon: 'document-text-outline', label: 'audit:title' },
   },

@@ -5,7 +5,7 @@ export const backupRoutes = [
   {
     name: 'Backups',
     path: 'backups',
-    component: BackupsScreen,
+    getComponent: () => BackupsScreen,
     roles: ADMINS,
     menu: { section: 'organisation', icon: 'shield-checkmark-outline', label: 'backups:title' },
   },

@@ -4,18 +4,18 @@ import DayScreen from './DayScreen.js';
 import WorkplacesScreen from './WorkplacesScreen.js';
 
 export const clockRoutes = [
-  { name: 'Day', path: 'day/:date', component: DayScreen },
+  { name: 'Day', path: 'day/:date', getComponent: () => DayScreen },
   {
     name: 'Corrections',
     path: 'corrections',
-    component: CorrectionsScreen,
+    getComponent: () => CorrectionsScreen,
     roles: MANAGERS,
     menu: { section: 'attendance', icon: 'construct-outline', label: 'corrections:title' },
   },
   {
     name: 'Workplaces',
     path: 'workplaces',
-    component: WorkplacesScreen,
+    getComponent: () => WorkplacesScreen,
     roles: ADMINS,
     menu: { section: 'workRules', icon: 'location-outline', label: 'clock:workplaces.title' },
   },

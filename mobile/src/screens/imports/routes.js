@@ -6,9 +6,14 @@ export const importRoutes = [
   {
     name: 'ImportLeads',
     path: 'imports',
-    component: ImportLeadsScreen,
+    getComponent: () => ImportLeadsScreen,
     roles: MANAGERS,
     menu: { section: 'leads', icon: 'cloud-upload-outline', label: 'imports:title' },
   },
-  { name: 'LeadImport', path: 'imports/:id', component: LeadImportScreen, roles: MANAGERS },
+  {
+    name: 'LeadImport',
+    path: 'imports/:id',
+    getComponent: () => LeadImportScreen,
+    roles: MANAGERS,
+  },
 ];

@@ -6,9 +6,9 @@ export const leadFormRoutes = [
   {
     name: 'WebForms',
     path: 'web-forms',
-    component: WebFormsScreen,
+    getComponent: () => WebFormsScreen,
     roles: ADMINS,
     menu: { section: 'leads', icon: 'globe-outline', label: 'leadForms:title' },
   },
-  { name: 'WebForm', path: 'web-forms/:id', component: WebFormScreen, roles: ADMINS },
+  { name: 'WebForm', path: 'web-forms/:id', getComponent: () => WebFormScreen, roles: ADMINS },
 ];

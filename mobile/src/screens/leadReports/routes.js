@@ -5,7 +5,7 @@ export const leadReportRoutes = [
   {
     name: 'Scorecard',
     path: 'scorecard',
-    component: ScorecardScreen,
+    getComponent: () => ScorecardScreen,
     roles: MANAGERS,
     menu: { section: 'people', icon: 'ribbon-outline', label: 'leadReports:scorecard.title' },
   },

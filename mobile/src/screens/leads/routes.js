@@ -4,8 +4,8 @@ import LeadScreen from './LeadScreen.js';
 import UnsentLeadsScreen from './UnsentLeadsScreen.js';
 
 export const leadRoutes = [
-  { name: 'Lead', path: 'leads/:id', component: LeadScreen },
-  { name: 'LeadForm', path: 'lead-form/:id?', component: LeadFormScreen },
-  { name: 'LeadList', path: 'lead-list', component: LeadListScreen },
-  { name: 'UnsentLeads', path: 'unsent-leads', component: UnsentLeadsScreen },
+  { name: 'Lead', path: 'leads/:id', getComponent: () => LeadScreen },
+  { name: 'LeadForm', path: 'lead-form/:id?', getComponent: () => LeadFormScreen },
+  { name: 'LeadList', path: 'lead-list', getComponent: () => LeadListScreen },
+  { name: 'UnsentLeads', path: 'unsent-leads', getComponent: () => UnsentLeadsScreen },
 ];

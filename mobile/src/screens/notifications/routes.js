@@ -1,5 +1,5 @@
 import NotificationsScreen from './NotificationsScreen.js';
 
 export const notificationRoutes = [
-  { name: 'Notifications', path: 'notifications', component: NotificationsScreen },
+  { name: 'Notifications', path: 'notifications', getComponent: () => NotificationsScreen },
 ];

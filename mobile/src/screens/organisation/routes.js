@@ -6,7 +6,7 @@ export const organisationRoutes = [
   {
     name: 'Overtime',
     path: 'overtime',
-    component: OvertimeScreen,
+    getComponent: () => OvertimeScreen,
     roles: ADMINS,
     menu: {
       section: 'workRules',
@@ -17,7 +17,7 @@ export const organisationRoutes = [
   {
     name: 'OrganisationSettings',
     path: 'organisation',
-    component: OrganisationSettingsScreen,
+    getComponent: () => OrganisationSettingsScreen,
     roles: ADMINS,
     menu: { section: 'organisation', icon: 'business-outline', label: 'organisation:title' },
   },

@@ -6,14 +6,14 @@ export const payrollRoutes = [
   {
     name: 'MonthClose',
     path: 'month-close',
-    component: MonthCloseScreen,
+    getComponent: () => MonthCloseScreen,
     roles: ADMINS,
     menu: { section: 'attendance', icon: 'lock-closed-outline', label: 'payroll:close.title' },
   },
   {
     name: 'PayrollExport',
     path: 'payroll-export',
-    component: PayrollExportScreen,
+    getComponent: () => PayrollExportScreen,
     roles: ADMINS,
     menu: { section: 'attendance', icon: 'cash-outline', label: 'payroll:export.title' },
   },

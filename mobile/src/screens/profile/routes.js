@@ -3,12 +3,12 @@ import LanguageScreen from './LanguageScreen.js';
 import ProfileScreen from './ProfileScreen.js';
 
 export const profileRoutes = [
-  { name: 'Profile', path: 'account', component: ProfileScreen },
+  { name: 'Profile', path: 'account', getComponent: () => ProfileScreen },
   {
     name: 'Language',
     path: 'language',
-    component: LanguageScreen,
+    getComponent: () => LanguageScreen,
     menu: { section: 'general', icon: 'language-outline', label: 'accounts:language.title' },
   },
-  { name: 'DeleteAccount', path: 'account/delete', component: DeleteAccountScreen },
+  { name: 'DeleteAccount', path: 'account/delete', getComponent: () => DeleteAccountScreen },
 ];

@@ -4,7 +4,7 @@ export const reminderRoutes = [
   {
     name: 'Reminders',
     path: 'reminders',
-    component: RemindersScreen,
+    getComponent: () => RemindersScreen,
     menu: { section: 'leads', icon: 'alarm-outline', label: 'reminders:title' },
   },
 ];

@@ -10,17 +10,21 @@ export const scheduleRoutes = [
   {
     name: 'Schedules',
     path: 'schedules',
-    component: SchedulesScreen,
+    getComponent: () => SchedulesScreen,
     menu: { section: 'workRules', icon: 'time-outline', label: 'schedules:title' },
   },
-  { name: 'NewSchedule', path: 'new-schedule', component: NewScheduleScreen },
-  { name: 'Schedule', path: 'schedules/:id', component: ScheduleScreen },
-  { name: 'EditSchedule', path: 'schedules/:id/edit', component: EditScheduleScreen },
+  { name: 'NewSchedule', path: 'new-schedule', getComponent: () => NewScheduleScreen },
+  { name: 'Schedule', path: 'schedules/:id', getComponent: () => ScheduleScreen },
+  { name: 'EditSchedule', path: 'schedules/:id/edit', getComponent: () => EditScheduleScreen },
   {
     name: 'Holidays',
     path: 'holidays',
-    component: HolidaysScreen,
+    getComponent: () => HolidaysScreen,
     menu: { section: 'workRules', icon: 'star-outline', label: 'schedules:holidays.title' },
   },
-  { name: 'PublicHolidays', path: 'public-holidays/:year', component: PublicHolidaysScreen },
+  {
+    name: 'PublicHolidays',
+    path: 'public-holidays/:year',
+    getComponent: () => PublicHolidaysScreen,
+  },
 ].map((route) => ({ ...route, roles: ADMINS }));

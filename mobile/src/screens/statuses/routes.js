@@ -5,7 +5,7 @@ export const statusRoutes = [
   {
     name: 'Statuses',
     path: 'statuses',
-    component: StatusesScreen,
+    getComponent: () => StatusesScreen,
     roles: ADMINS,
     menu: { section: 'leads', icon: 'pricetags-outline', label: 'statuses:title' },
   },
