@@ -60,6 +60,35 @@ test("the phone's own apps open, and one sheet takes a call's outcome and follow
   expect((await employee.get(`/leads/${id}`)).nextReminderAt).toMatch(/^2027-03-02/);
 });
 
+test('a call finishes the reminder that rang for it, and leaves a later one', async ({
+  openApp,
+  server,
+  company: { employee },
+  setTime,
+}) => {
+  const { id } = await employee.post('/leads', { name: 'Zoë Hart', phone: '020 7946 0958' });
+  for (const [note, time] of Object.entries({ 'Ring her': '09:00', 'Post samples': '16:00' }))
+    await employee.post('/reminders', { leadId: id, note, dueAt: `2027-03-01T${time}:00Z` });
+  await setTime('2027-03-01T09:05:00Z');
+  const page = await openApp(employee, { path: `/leads/${id}` });
+  await page.evaluate(() => void (window.open = () => null));
+  await tap(page, 'Call');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByRole('switch', { name: 'Mark done: Ring her' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Mark done: Post samples' })).not.toBeChecked();
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  server.faults.add({ fail: 'request' });
+  await tap(page, 'Save');
+  await tap(page, 'Send later');
+  await expect(text(page, 'Reminder: Done')).toBeVisible();
+  server.faults.clear();
+  await page.reload();
+  await expect
+    .poll(async () => (await employee.get('/reminders')).items)
+    .toMatchObject([{ note: 'Post samples' }]);
+});
+
 test('notes and a reassignment reach an open lead live, and deleting asks first', async ({
   openApp,
   company,

@@ -53,6 +53,7 @@ test('L4: the lead report follows changes live, filters, and opens the leads beh
   await expect(conversion).toContainText('100%');
   await tap(page, /^Team scorecard/);
   await expect(group(page, 'Eve Evans')).toContainText('$900');
+  await expect(button(page, 'Period: This month')).toBeVisible();
 });
 
 test('a report with nothing to count says why, and what to do', async ({ openApp, company }) => {

@@ -15,7 +15,6 @@ export const QUICK_TIMES = {
 
 export const isOverdue = (reminder, now) => Date.parse(reminder.dueAt) <= now;
 
-/** Splits open reminders three ways. `dueToday` counts today's, whether or not their time has come. */
 export function groupReminders(reminders, offsets, now) {
   const today = wallClock(offsets, now).date;
   const isToday = ({ dueAt }) => wallClock(offsets, Date.parse(dueAt)).date === today;
@@ -24,6 +23,5 @@ export function groupReminders(reminders, offsets, now) {
     overdue: reminders.filter((reminder) => isOverdue(reminder, now)),
     laterToday: ahead.filter(isToday),
     upcoming: ahead.filter((reminder) => !isToday(reminder)),
-    dueToday: reminders.filter(isToday).length,
   };
 }

@@ -34,9 +34,13 @@ test('L7: every open reminder falls in exactly one group', () => {
   );
 });
 
-test("due today means the organisation's day, whether or not the time has come", () => {
+test("today ends with the organisation's day", () => {
   const reminders = ['02-28T23:59', '03-01T00:00', '03-01T23:59', '03-02T00:00'].map((time) => ({
     dueAt: `2027-${time}:00-05:00`,
   }));
-  assert.equal(groupReminders(reminders, NEW_YORK, Date.parse('2027-03-01T17:00Z')).dueToday, 2);
+  assert.deepEqual(groupReminders(reminders, NEW_YORK, Date.parse('2027-03-01T17:00Z')), {
+    overdue: reminders.slice(0, 2),
+    laterToday: [reminders[2]],
+    upcoming: [reminders[3]],
+  });
 });

@@ -41,6 +41,13 @@ export const leadCalls = {
     path: '/reminders',
     body: { leadId: lead.id, dueAt },
   }),
+  finishReminder: (lead, { id }) => ({
+    action: 'finishReminder',
+    lead,
+    method: 'PATCH',
+    path: `/reminders/${id}`,
+    body: { done: true },
+  }),
   merge: ({ id }, duplicateId) => ({
     method: 'POST',
     path: `/leads/${id}/merge`,

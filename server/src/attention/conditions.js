@@ -3,6 +3,7 @@ import { ATTENTION_REASONS } from '@punchline/rules/schemas/attention';
 import { DAY } from '@punchline/rules/time';
 import { awayAmong } from '../routing/presence.js';
 import { peopleInScope } from '../scope.js';
+import { statusesOf } from '../statuses/queries.js';
 import { deactivatedAmong, quietDaysOf } from './queries.js';
 
 const ownedByOneOf = (list) => `leads.ownerId IN (SELECT value FROM json_each(@${list}))`;
@@ -15,7 +16,7 @@ const onceStarted = (condition) => `${condition} AND NOT (${NOT_STARTED})`;
 const REASONS = {
   owner_gone: ownedByOneOf('goneIds'),
   overdue: 'leads.nextReminderAt < @now',
-  never_contacted: onceStarted('leads.firstContactAt IS NULL'),
+  never_contacted: onceStarted('leads.firstContactAt IS NULL AND leads.statusId = @firstStatusId'),
   owner_away: onceStarted(ownedByOneOf('awayIds')),
   quiet: onceStarted('leads.updatedAt <= @quietSince'),
   no_next_step: onceStarted('leads.nextReminderAt IS NULL'),
@@ -40,6 +41,7 @@ export function attentionValues(db, actor, now) {
   const away = awayAmong({ db, clock: () => now }, actor.orgId, people);
   return {
     now,
+    firstStatusId: statusesOf(db, actor.orgId).find(({ kind }) => kind === 'open').id,
     quietSince: now - quietDaysOf(db, actor.orgId) * DAY,
     goneIds: JSON.stringify(gone),
     awayIds: JSON.stringify(away.filter((id) => !gone.includes(id))),

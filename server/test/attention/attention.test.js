@@ -103,6 +103,14 @@ test('imported leads stay out of the count until someone starts on them', async 
   assert.deepEqual(await reasonsSeenBy(admin), { Ana: ['no_next_step'] });
 });
 
+test('a lead that arrives past the first status is not called never contacted', async (t) => {
+  const { admin } = await sellersFor(t);
+  await importFile(admin, 'Name,Status\nAna,Contacted\nBo,New');
+  for (const { id } of (await admin.get('/leads')).items)
+    await admin.post('/reminders', { leadId: id, dueAt: '2027-03-02T09:00:00Z' });
+  assert.deepEqual(await reasonsSeenBy(admin), { Bo: ['never_contacted'] });
+});
+
 test('the filter pages, counts, exports and changes many at once', async (t) => {
   const { admin, employee, outsider } = await sellersFor(t);
   for (const name of ['Ana', 'Bo', 'Cy']) await tendedLead(outsider, name);

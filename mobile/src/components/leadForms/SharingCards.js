@@ -1,6 +1,7 @@
 import { leadFormLink } from '@punchline/rules/schemas/leadForms';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../constants/theme.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import { useServices } from '../../store/ServicesContext.js';
 import { useSession } from '../../store/SessionContext.js';
 import Button from '../ui/Button.js';
@@ -11,7 +12,8 @@ import Text from '../ui/Text.js';
 export default function SharingCards({ webForm }) {
   const styles = useStyles();
   const { t } = useTranslation('leadForms');
-  const { shareText, openUrl } = useServices();
+  const { shareText } = useServices();
+  const openUrl = useOpenUrl();
   const { serverUrl } = useSession();
   const link = webForm.link ?? leadFormLink(serverUrl, webForm.key);
   const embedCode = `<iframe src="${link}?embed=1" title="${t('embed.frameTitle')}" width="100%" height="720" style="border:0"></iframe>`;

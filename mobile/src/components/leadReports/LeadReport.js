@@ -33,7 +33,7 @@ export default function LeadReport() {
           isEmpty(report) ? nothingMatches : <LeadFigures report={report} filters={filters} />
         }
       </QueryState>
-      <ScorecardLink />
+      <ScorecardLink period={range.preset} />
     </>
   );
 }

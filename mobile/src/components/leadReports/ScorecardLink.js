@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Card from '../ui/Card.js';
 import ListRow from '../ui/ListRow.js';
 
-export default function ScorecardLink() {
+export default function ScorecardLink({ period }) {
   const { t } = useTranslation('leadReports');
   const navigation = useNavigation();
   return (
@@ -12,7 +12,7 @@ export default function ScorecardLink() {
         icon="ribbon-outline"
         title={t('scorecard.title')}
         detail={t('scorecard.summary')}
-        onPress={() => navigation.navigate('Scorecard')}
+        onPress={() => navigation.navigate('Scorecard', { period })}
       />
     </Card>
   );

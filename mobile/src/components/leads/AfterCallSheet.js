@@ -3,15 +3,20 @@ import { toIso } from '@punchline/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leadCalls, useLeadWrite } from '../../api/leadWrites.js';
+import { useFormat } from '../../hooks/useFormat.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import FollowUpField from '../reminders/FollowUpField.js';
+import { useRemindersToFinish } from '../reminders/useRemindersToFinish.js';
 import ChoiceChips from '../ui/ChoiceChips.js';
 import Field from '../ui/Field.js';
 import FormSheet from '../ui/FormSheet.js';
+import SwitchField from '../ui/SwitchField.js';
 import StatusFields from './StatusFields.js';
 
 export default function AfterCallSheet({ lead, onClose }) {
   const { t } = useTranslation('leads');
+  const format = useFormat();
+  const reminders = useRemindersToFinish(lead.id);
   const [statusAtFirst] = useState(lead.statusId);
   const form = useSchemaForm(afterCallSchema, {
     outcome: 'answered',
@@ -29,6 +34,9 @@ export default function AfterCallSheet({ lead, onClose }) {
         leadCalls.call(lead, call),
         (statusId !== statusAtFirst || lostReason) &&
           leadCalls.update(lead, { statusId, lostReason }),
+        ...reminders.map(
+          (reminder) => reminder.isTicked && leadCalls.finishReminder(lead, reminder),
+        ),
       ].filter(Boolean),
     onDone: onClose,
   });
@@ -44,6 +52,15 @@ export default function AfterCallSheet({ lead, onClose }) {
       />
       <Field name="text" label={t('fields.text')} />
       <StatusFields />
+      {reminders.map(({ id, note, dueAt, isTicked, setTicked }) => (
+        <SwitchField
+          key={id}
+          label={t('reminders:markDone', { title: note || t('reminders:followUp') })}
+          hint={format.dateTime(dueAt)}
+          value={isTicked}
+          onChange={setTicked}
+        />
+      ))}
       <Field name="dueAt" as={FollowUpField} label={t('fields.dueAt')} />
     </FormSheet>
   );

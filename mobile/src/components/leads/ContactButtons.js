@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../constants/theme.js';
 import { useOnResume } from '../../hooks/useOnResume.js';
-import { useServices } from '../../store/ServicesContext.js';
+import { useOpenUrl } from '../../hooks/useOpenUrl.js';
 import Icon from '../ui/Icon.js';
 import Row from '../ui/Row.js';
 import Text from '../ui/Text.js';
 import Touchable from '../ui/Touchable.js';
-import { showToast } from '../ui/toast.js';
 import AfterCallSheet from './AfterCallSheet.js';
 import { contactLinks } from './contactLinks.js';
 
@@ -17,16 +16,13 @@ const ICONS = { call: 'call', text: 'chatbubble', email: 'mail' };
 export default function ContactButtons({ lead }) {
   const styles = useStyles();
   const { t } = useTranslation('leads');
-  const { openUrl } = useServices();
+  const openUrl = useOpenUrl();
   const [call, setCall] = useState(null);
   useOnResume(() => call === 'started' && setCall('ended'));
 
-  function open(way, url) {
+  async function open(way, url) {
     setCall(way === 'call' ? 'started' : null);
-    openUrl(url).catch(() => {
-      setCall(null);
-      showToast({ message: t('contact.notOpened'), tone: 'danger' });
-    });
+    if (!(await openUrl(url))) setCall(null);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLeadCount, useLeads } from '../../api/leads.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -28,7 +27,6 @@ export default function LeadBrowser({
   empty,
 }) {
   const { t } = useTranslation('leads');
-  const navigation = useNavigation();
   const now = useNow();
   const filtering = useFiltering(preset);
   const { filters } = filtering;
@@ -57,18 +55,14 @@ export default function LeadBrowser({
     />
   );
 
-  function renderLead(lead) {
-    const toggle = () => !lead.isUnsent && selection.toggle(lead.id);
-    return (
-      <LeadRow
-        lead={lead}
-        now={now}
-        checked={selection.isActive ? selection.has(lead.id) : undefined}
-        onPress={selection.isActive ? toggle : () => navigation.navigate('Lead', { id: lead.id })}
-        onLongPress={toggle}
-      />
-    );
-  }
+  const renderLead = (lead) => (
+    <LeadRow
+      lead={lead}
+      isOverdue={Date.parse(lead.nextReminderAt) < now}
+      checked={selection.isActive ? selection.has(lead.id) : undefined}
+      onToggle={selection.toggle}
+    />
+  );
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import Card from '../ui/Card.js';
 import DetailRow from '../ui/DetailRow.js';
+import LinkedText from '../ui/LinkedText.js';
 import Section from '../ui/Section.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
@@ -20,7 +21,7 @@ export default function LeadDetailsCard({ lead }) {
         {Boolean(lead.notes) && (
           <Stack>
             <Text color="muted">{t('fields.notes')}</Text>
-            <Text selectable>{lead.notes}</Text>
+            <LinkedText>{lead.notes}</LinkedText>
           </Stack>
         )}
       </Card>

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { themedStyles } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -18,19 +20,21 @@ function whenDue(instant, format) {
 }
 
 /** While leads are being selected, `checked` is true or false and the row is a checkbox. */
-export default function LeadRow({ lead, now, checked, ...press }) {
+function LeadRow({ lead, isOverdue, checked, onToggle }) {
   const styles = useStyles();
   const { t } = useTranslation('leads');
   const format = useFormat();
+  const navigation = useNavigation();
   const isCheckbox = checked !== undefined;
-  const isOverdue = Date.parse(lead.nextReminderAt) < now;
+  const toggle = () => !lead.isUnsent && onToggle(lead.id);
   return (
     <Card
       testID="lead-row"
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={checked}
       style={[styles.card, checked && styles.checked]}
-      {...press}
+      onPress={isCheckbox ? toggle : () => navigation.navigate('Lead', { id: lead.id })}
+      onLongPress={toggle}
     >
       <Row gap="md">
         {isCheckbox ? (
@@ -70,6 +74,8 @@ export default function LeadRow({ lead, now, checked, ...press }) {
     </Card>
   );
 }
+
+export default memo(LeadRow);
 
 const useStyles = themedStyles(({ colors, spacing }) => ({
   card: { paddingVertical: spacing.md },

@@ -4,27 +4,21 @@ import { StyleSheet } from 'react-native';
 import { sizes } from '../../constants/layout.js';
 import IconButton from '../ui/IconButton.js';
 import Row from '../ui/Row.js';
-import SearchField from '../ui/SearchField.js';
 import Stack from '../ui/Stack.js';
 import FilterSheet from './FilterSheet.js';
+import LeadSearchField from './LeadSearchField.js';
 import StatusTabs from './StatusTabs.js';
 
 export default function LeadToolbar({ filtering, tabs }) {
   const { t } = useTranslation('leads');
   const [isOpen, setOpen] = useState(false);
-  const { preset, chosen, choose, search, setSearch } = filtering;
+  const { preset, chosen, choose, searchKey, setSearch } = filtering;
 
   return (
     <>
       <Row>
         <Stack grow>
-          <SearchField
-            label={t('list.search')}
-            placeholder={t('list.searchHint')}
-            maxLength={200}
-            value={search}
-            onChange={setSearch}
-          />
+          <LeadSearchField key={searchKey} onSearch={setSearch} />
         </Stack>
         <IconButton
           icon="options-outline"

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeadPages } from '../../api/leads.js';
 import { leadCalls, useLeadWrite } from '../../api/leadWrites.js';
-import { useDebounced } from '../../hooks/useDebounced.js';
 import { useConfirm } from '../../store/ConfirmContext.js';
 import { useSession } from '../../store/SessionContext.js';
 import Avatar from '../ui/Avatar.js';
@@ -11,10 +10,10 @@ import ListCard from '../ui/ListCard.js';
 import ListRow from '../ui/ListRow.js';
 import QueryState from '../ui/QueryState.js';
 import Row from '../ui/Row.js';
-import SearchField from '../ui/SearchField.js';
 import Sheet from '../ui/Sheet.js';
 import Text from '../ui/Text.js';
 import { showToast } from '../ui/toast.js';
+import LeadSearchField from './LeadSearchField.js';
 import LeadStatusChip from './LeadStatusChip.js';
 
 /** Merges one of the lead's possible `duplicates` into it, or any lead found by a search. */
@@ -23,10 +22,9 @@ export default function MergeSheet({ lead, duplicates, onClose }) {
   const { user, isAdmin } = useSession();
   const confirm = useConfirm();
   const [search, setSearch] = useState('');
-  const q = useDebounced(search.trim());
   const found = useLeadPages(
-    { q, ownerId: isAdmin ? undefined : user.id, limit: 20 },
-    { enabled: Boolean(q) },
+    { q: search, ownerId: isAdmin ? undefined : user.id, limit: 20 },
+    { enabled: Boolean(search) },
   );
   const merge = useLeadWrite({
     toCalls: (other) => [leadCalls.merge(lead, other.id)],
@@ -50,7 +48,7 @@ export default function MergeSheet({ lead, duplicates, onClose }) {
     if (others.length === 0) {
       return (
         <Text color="muted" centered>
-          {t(q ? 'common:options.none' : 'merge.search')}
+          {t(search ? 'common:options.none' : 'merge.search')}
         </Text>
       );
     }
@@ -77,8 +75,8 @@ export default function MergeSheet({ lead, duplicates, onClose }) {
   return (
     <Sheet tall title={t('merge.title')} onClose={onClose}>
       <Text color="muted">{t('merge.hint', { name: lead.name })}</Text>
-      <SearchField label={t('list.search')} maxLength={200} value={search} onChange={setSearch} />
-      {q ? <QueryState query={found}>{renderChoices}</QueryState> : renderChoices(duplicates)}
+      <LeadSearchField onSearch={setSearch} />
+      {search ? <QueryState query={found}>{renderChoices}</QueryState> : renderChoices(duplicates)}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useFormat } from '../../hooks/useFormat.js';
 import IconBadge from '../ui/IconBadge.js';
+import LinkedText from '../ui/LinkedText.js';
 import Row from '../ui/Row.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
@@ -22,7 +23,7 @@ export default function TimelineRow({ activity }) {
     <Row gap="md" align="flex-start">
       <IconBadge size={32} {...LOOKS[activity.outcome ? 'call' : activity.type]} />
       <Stack grow>
-        <Text selectable>{activity.text}</Text>
+        <LinkedText>{activity.text}</LinkedText>
         <Text variant="caption" color="muted">
           {[activity.userName, format.dateTime(activity.at)].filter(Boolean).join(' · ')}
         </Text>

@@ -23,6 +23,7 @@ export default function UnsentChangeCard({ entry, showsLead }) {
     outcome: (outcome) => t(`call.outcomes.${outcome}`),
     value: format.money,
     dueAt: format.dateTime,
+    done: () => t('unsent.done'),
   };
   const { clientId, leadId, teamId, queuedAt, ...fields } = entry.body;
   const lines = Object.entries(fields)

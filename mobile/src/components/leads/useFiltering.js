@@ -1,21 +1,27 @@
 import { useMemo, useState } from 'react';
-import { useDebounced } from '../../hooks/useDebounced.js';
 
-/** A list's search and `chosen` filters, which narrow its `preset` ones. `filters` is all of them. */
+/**
+ * A list's search and `chosen` filters, which narrow its `preset` ones. `filters` is all of them.
+ * `searchKey` changes when the search field is to be emptied.
+ */
 export function useFiltering(preset) {
   const [search, setSearch] = useState('');
+  const [searchKey, setSearchKey] = useState(0);
   const [chosen, setChosen] = useState({});
-  const q = useDebounced(search.trim()) || undefined;
   return {
     preset,
     chosen,
-    search,
+    searchKey,
     setSearch,
-    filters: useMemo(() => ({ q, ...chosen, ...preset }), [preset, chosen, q]),
-    isNarrowed: Boolean(q || search) || Object.values(chosen).some(Boolean),
+    filters: useMemo(
+      () => ({ q: search || undefined, ...chosen, ...preset }),
+      [preset, chosen, search],
+    ),
+    isNarrowed: Boolean(search) || Object.values(chosen).some(Boolean),
     choose: (change) => setChosen({ ...chosen, ...change }),
     clear() {
       setSearch('');
+      setSearchKey(searchKey + 1);
       setChosen({});
     },
   };

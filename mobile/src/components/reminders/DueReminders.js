@@ -19,25 +19,24 @@ export default function DueReminders({ reminders }) {
   const format = useFormat();
   const now = useNow();
   const [editing, setEditing] = useState(null);
-  const { overdue, laterToday, upcoming, dueToday } = groupReminders(reminders, utcOffsets, now);
+  const { overdue, laterToday, upcoming } = groupReminders(reminders, utcOffsets, now);
 
-  function outlook() {
-    if (overdue.length > 0) return t('overdueCount', { count: overdue.length });
-    if (laterToday.length > 0) return null;
-    return upcoming[0]
-      ? t('next', { when: format.dateTime(upcoming[0].dueAt) })
-      : t('empty.message');
+  function summary() {
+    const count = laterToday.length;
+    if (overdue.length > 0) {
+      const title = t('overdueCount', { count: overdue.length });
+      return { tone: 'danger', title, detail: count > 0 && t('moreToday', { count }) };
+    }
+    if (count > 0) return { title: t('dueToday', { count }) };
+    const [next] = upcoming;
+    const detail = next ? t('next', { when: format.dateTime(next.dueAt) }) : t('empty.message');
+    return { title: t('noneToday'), detail };
   }
 
   return (
     <>
       <ListCard>
-        <ListRow
-          icon="today-outline"
-          tone={overdue.length > 0 ? 'danger' : 'primary'}
-          title={dueToday > 0 ? t('dueToday', { count: dueToday }) : t('noneToday')}
-          detail={outlook()}
-        />
+        <ListRow icon="today-outline" {...summary()} />
         {[...overdue.slice(-MOST_OF_EACH), ...laterToday.slice(0, MOST_OF_EACH)].map((reminder) => (
           <OwnReminderRow key={reminder.id} reminder={reminder} now={now} onEdit={setEditing} />
         ))}

@@ -16,10 +16,11 @@ import { useFormat } from '../../hooks/useFormat.js';
 
 const SEARCH_FROM = 10;
 
-export default function ScorecardScreen() {
+export default function ScorecardScreen({ route }) {
   const { t } = useTranslation('leadReports');
   const today = useFormat().today();
-  const [range, setRange] = useState(presetRange('last30Days', today));
+  const period = BOUNDED_PRESETS.find((preset) => preset === route.params?.period) ?? 'last30Days';
+  const [range, setRange] = useState(presetRange(period, today));
   const [search, setSearch] = useState('');
   const days = { from: range.from, to: range.to };
   const rangeError = validate(scorecardQuery, days, t).fields?.to;
