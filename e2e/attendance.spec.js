@@ -29,7 +29,7 @@ test('the calendar names each day’s status, keeps up live, and opens a day', a
     await expect(button(page, day)).toBeVisible();
   }
   await expect(group(page, 'Present: 2')).toBeVisible();
-  await expect(text(page, '8.5')).toBeVisible();
+  await expect(text(page, '8.5 h')).toBeVisible();
   expect(await accessibilityFaults(page)).toEqual([]);
 
   await grantLeave(admin, employee, '2027-03-05', '2027-03-05', { halfDay: true });
@@ -49,6 +49,37 @@ test('the calendar names each day’s status, keeps up live, and opens a day', a
   });
   await tap(page, 'Back');
   await expect(button(page, 'Tuesday, March 2, Late')).toBeVisible();
+});
+
+test('on the narrowest phone, each day of both calendars is 44 points square or more', async ({
+  openApp,
+  company,
+}) => {
+  const page = await openApp(company.supervisor, { viewport: { width: 320, height: 568 } });
+  for (const path of ['/attendance', '/who-is-out']) {
+    await page.goto(path);
+    const { x, width, height } = await button(page, 'Sunday, March 14').boundingBox();
+    expect(Math.min(width, height), path).toBeGreaterThanOrEqual(44);
+    expect(x + width, path).toBeLessThanOrEqual(320);
+  }
+});
+
+test('a day whose clock-in is still on the phone is pending in the calendar, not absent', async ({
+  openApp,
+  company,
+  setTime,
+}) => {
+  await setTime('2027-03-01T09:30:00Z');
+  const page = await openApp(company.employee, { path: '/attendance' });
+  await expect(button(page, 'Today, Monday, March 1, Absent')).toBeVisible();
+  await page.context().setOffline(true);
+  await tap(page, 'Clock in');
+  await expect(button(page, 'Today, Monday, March 1, Pending sync')).toBeVisible();
+
+  await setTime('2027-03-01T11:45:00Z');
+  await page.context().setOffline(false);
+  await tap(page, 'Today, Monday, March 1, Late');
+  await expect(page.getByRole('main')).toContainText(/Worked so far2\sh 1[45]\smin/);
 });
 
 test('a Supervisor goes from Home to who is late, a month, its CSV and one calendar', async ({

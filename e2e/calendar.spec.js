@@ -90,7 +90,7 @@ test('a night schedule is made, given to a guard from last night, edited and del
   await workAt(server.clock, employee, '2027-03-01T22:00Z', '2027-03-02T06:00Z');
   const page = await openApp(admin);
   await openFromMore(page, 'Schedules');
-  await tap(page, 'Add a schedule');
+  await tap(page, 'Add one for some people');
   await fillIn(page, { Name: 'Nights' });
   await pickDate(page, 'Starts', '22:00');
   await pickDate(page, 'Ends', '22:00');
@@ -121,6 +121,23 @@ test('a night schedule is made, given to a guard from last night, edited and del
   await tap(page, 'Delete');
   await expect(text(page, 'No schedules yet')).toBeVisible();
   expect((await marchOf(employee))[0]).toMatchObject({ status: 'present', hours: 8 });
+});
+
+test('a business adds Saturday to its week in three taps, and keeps its start time', async ({
+  openApp,
+  company: { admin, employee },
+}) => {
+  await admin.patch('/organisation', { workStart: '07:30' });
+  const page = await openApp(admin, { path: '/schedules' });
+  await expect(text(page, /from 7:30/)).toBeVisible();
+  await tap(page, 'Change for everyone');
+  await page.getByRole('checkbox', { name: 'Sat' }).click();
+  await tap(page, 'Save');
+  await expect(button(page, /^Usual week/)).toBeVisible();
+  expect(await admin.get(`/schedule-assignment?userId=${employee.id}`)).toMatchObject({
+    source: 'organisation',
+    schedule: { workdays: [1, 2, 3, 4, 5, 6], start: '07:30', end: '15:30' },
+  });
 });
 
 test('the whole organisation moves to a schedule from a later day', async ({

@@ -94,7 +94,7 @@ test('a person asks for a correction, and their Supervisor rejects one and appro
   await tap(office, /Corrections 1 request/);
   await tap(office, 'Reject');
   await fillIn(office, { Reason: 'The visit was at nine' });
-  await tap(office, 'Reject request');
+  await tap(office.getByRole('dialog'), 'Reject');
   await expect(text(phone, 'Sam Super: The visit was at nine')).toBeVisible();
 
   await ask('09:00');
@@ -121,6 +121,7 @@ test('a day with no taps at all is put right by two requests, approved in any or
   }
 
   const office = await openApp(admin, { path: '/corrections' });
+  await expect(text(office, /^Add clock-/)).toHaveText([/out · 5:00/, /in · 9:00/]);
   for (const waiting of [2, 1]) {
     await expect(button(office, 'Approve')).toHaveCount(waiting);
     await button(office, 'Approve').first().click();

@@ -87,6 +87,23 @@ test('V2: the form shows both years, a lost reply makes one request, and it can 
   await expect(button(page, /Annual leave/)).toContainText('Cancelled');
 });
 
+test('leave is asked for from its day in the calendar, which then names it', async ({
+  openApp,
+  company: { employee, supervisor },
+}) => {
+  const page = await openApp(employee, { path: '/attendance' });
+  await tap(page, 'Friday, March 12');
+  await tap(page, 'Request leave');
+  await tap(page, 'Send request');
+  await expect(text(page, 'Mar 12 · 1 day')).toBeVisible();
+
+  const [{ id }] = (await employee.get('/leave-requests')).items;
+  await supervisor.post(`/leave-requests/${id}/approve`, {});
+  await tap(page, 'Back');
+  await expect(page.getByRole('main')).toContainText('Annual leaveWhole day');
+  await expect(button(page, 'Request leave')).toBeHidden();
+});
+
 test('a rejection needs a reason, which the employee reads', async ({
   openApp,
   company: { employee, supervisor },

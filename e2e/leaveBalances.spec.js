@@ -38,6 +38,17 @@ test('an allowance and an adjustment add up for the person, and reach the audit 
   ).toBeVisible();
 });
 
+test('a notice about next year’s balance opens that year', async ({
+  openApp,
+  company: { admin, employee },
+}) => {
+  await admin.post('/leave-allowances', { userId: employee.id, fromYear: 2028, days: 26 });
+  const page = await openApp(employee, { path: '/notifications' });
+  await text(page, /changed your leave days a year/).click();
+  await expect(text(page, '2028')).toBeVisible();
+  await expect(daysLeft(page, 26)).toBeVisible();
+});
+
 test('the leave policy gives a joiner their share, and carries days over', async ({
   openApp,
   setTime,

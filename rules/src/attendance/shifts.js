@@ -7,6 +7,11 @@ const toMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)
 
 export const toTimeOfDay = (minutes) => toIso(minutes * MINUTE).slice(11, 16);
 
+/** A guess at the length of a shift that has no set end. */
+export const USUAL_SHIFT_MINUTES = 8 * 60;
+
+export const usualEnd = (start) => toTimeOfDay(toMinutes(start) + USUAL_SHIFT_MINUTES);
+
 export const isOvernight = ({ start, end }) => end !== null && end < start;
 
 /** Midnight, or the evening before for work that starts so soon after it that people arrive then. */

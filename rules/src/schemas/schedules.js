@@ -29,6 +29,7 @@ export const scheduleSchema = z
     breakMin: scheduleFields.breakMin.default(0),
     breakAfterHours: scheduleFields.breakAfterHours.default(DEFAULT_BREAK_AFTER_HOURS),
     effectiveFrom: optional(date),
+    forEveryone: z.boolean().optional(),
     clientId: clientId.optional(),
   })
   .refine(({ start, end }) => start !== end, saying('schedules:validation.end', { field: 'end' }))

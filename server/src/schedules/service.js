@@ -5,6 +5,7 @@ import { validate } from '@punchline/rules/validate';
 import { effectiveDate, reshapingDays, todayIn } from '../calendar/changes.js';
 import { valuesFrom } from '../calendar/timelines.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';
+import { assignSchedule } from './assignments.js';
 import { auditHours, auditSchedule } from './audit.js';
 import {
   findSchedule,
@@ -25,7 +26,7 @@ export const readSchedule = (context, actor, id) => ({
   holders: holdersOf(context.db, id, todayIn(context, actor.orgId)),
 });
 
-export const createSchedule = (context, actor, { name, clientId = null, ...hours }) =>
+export const createSchedule = (context, actor, { name, forEveryone, clientId = null, ...hours }) =>
   context.transaction(() => {
     const { db } = context;
     const { orgId } = actor;
@@ -40,6 +41,7 @@ export const createSchedule = (context, actor, { name, clientId = null, ...hours
     insertSchedule(db, { id, orgId, name, clientId });
     storeVersion(db, id, '', hours);
     auditSchedule(context, actor, 'created', { name, start: hours.start, end: hours.end });
+    if (forEveryone) assignSchedule(context, actor, { scheduleId: id });
     return { record: findSchedule(db, orgId, id), isNew: true };
   });
 

@@ -39,6 +39,18 @@ test("a person's own schedule comes before their team's, and that before the org
   assert.equal(await sourceOf(employee), 'team');
 });
 
+test('a schedule made for everyone holds from today, and a repeat of it assigns nothing', async (t) => {
+  const { admin, employee, clock, putOn, statuses } = await calendarCompany(t);
+  const mondays = { ...only(1), forEveryone: true, clientId: 'usual week' };
+  clock.set('2027-03-03T08:00Z');
+  await admin.post('/schedules', mondays);
+  clock.set('2027-03-04T08:00Z');
+  await putOn(only(4));
+  await admin.post('/schedules', mondays);
+  clock.set('2027-03-05T08:00Z');
+  assert.deepEqual(statuses(employee, '2027-03-02', '2027-03-04'), ['absent', null, 'absent']);
+});
+
 const WAYS_OFF_SATURDAYS = {
   'editing a schedule': ({ admin }, id) => admin.patch(`/schedules/${id}`, { workdays: [1, 2] }),
   'deleting a schedule': ({ admin }, id) => admin.delete(`/schedules/${id}`),

@@ -6,7 +6,7 @@ import Icon from '../ui/Icon.js';
 import Row from '../ui/Row.js';
 import Text from '../ui/Text.js';
 import UnresolvedMark from './UnresolvedMark.js';
-import { DAY_STATUS_ICONS } from './statusIcons.js';
+import { lookOfStatus } from './dayLooks.js';
 
 /** Holidays and unresolved days are explained only in a month that has one. */
 export default function CalendarLegend({ days }) {
@@ -14,15 +14,15 @@ export default function CalendarLegend({ days }) {
   const { colors } = useTheme();
   const { t } = useTranslation('attendance');
   const hasHoliday = days.some((day) => day.status === 'holiday');
-  const shown = Object.entries(DAY_STATUS_TONES).filter(
-    ([status]) => status !== 'holiday' || hasHoliday,
-  );
+  const shown = Object.keys(DAY_STATUS_TONES)
+    .filter((status) => status !== 'holiday' || hasHoliday)
+    .map((status) => ({ status, ...lookOfStatus(status, colors) }));
   return (
     <Row wrap gap="md" style={styles.legend}>
-      {shown.map(([status, tone]) => (
+      {shown.map(({ status, icon, fill, ink }) => (
         <Row key={status} gap="xs">
-          <View style={[styles.swatch, { backgroundColor: colors.tones[tone].solid }]}>
-            <Icon name={DAY_STATUS_ICONS[status]} size={11} color={colors.tones[tone].onSolid} />
+          <View style={[styles.swatch, { backgroundColor: fill }]}>
+            <Icon name={icon} size={11} color={ink} />
           </View>
           <Text variant="caption" color="muted">
             {t(`common:dayStatus.${status}`)}

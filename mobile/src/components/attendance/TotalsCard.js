@@ -11,8 +11,13 @@ export default function TotalsCard({ totals, people }) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
   const lines = ['hours', ...SHOWN_WHEN_ANY.filter((name) => totals[name] > 0)];
-  const show = (name) =>
-    name === 'lateMinutes' ? format.duration(totals[name] * MINUTE) : format.number(totals[name]);
+  const hours = (figure) => t('reports:hours', { hours: format.number(figure) });
+  const writers = {
+    hours,
+    overtimeHours: hours,
+    lateMinutes: (minutes) => format.duration(minutes * MINUTE),
+  };
+  const show = (name) => (writers[name] ?? format.number)(totals[name]);
   return (
     <Card>
       <FigureTiles figures={totals} />

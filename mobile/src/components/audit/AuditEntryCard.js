@@ -22,7 +22,7 @@ export default function AuditEntryCard({ entry }) {
       <Row gap="md" align="flex-start">
         <IconBadge {...AREA_LOOKS[entry.area]} />
         <Stack grow gap="xs">
-          <Text variant="strong">{entry.userName ?? t(`areas.${entry.area}`)}</Text>
+          {entry.userName && <Text variant="strong">{entry.userName}</Text>}
           <Text selectable>{entry.text}</Text>
           {Boolean(entry.reason) && (
             <Text selectable color="muted">

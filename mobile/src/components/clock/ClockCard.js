@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useClockState } from '../../hooks/useClockState.js';
 import { useClockTap } from '../../hooks/useClockTap.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useSession } from '../../store/SessionContext.js';
 import DayStatusChip from '../attendance/DayStatusChip.js';
 import HeroCard from '../ui/HeroCard.js';
 import QueryState from '../ui/QueryState.js';
@@ -22,6 +23,7 @@ export default function ClockCard() {
   const format = useFormat();
   const clock = useClockState(SECOND);
   const tap = useClockTap();
+  const { expectedToClockIn } = useSession().user;
   if (!clock.data && clock.isFetched) return <UnknownClockCard onTap={tap} />;
   return (
     <QueryState query={clock} rows={2}>
@@ -35,7 +37,9 @@ export default function ClockCard() {
               {/* Someone who is about to clock in is not absent. */}
               {today.status !== 'absent' && <DayStatusChip status={today.status} />}
             </Row>
-            <ClockFace today={today} now={now} />
+            {(expectedToClockIn || today.sessions.length > 0) && (
+              <ClockFace today={today} now={now} />
+            )}
             {leftOpenAt ? (
               <Stack gap="md">
                 <Text color="onBrand" centered>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
+import { describeShift } from './describeShift.js';
 
 const LONGEST_LARGE_FIGURE = 8;
 
@@ -13,17 +14,13 @@ function runningTime(sessions, now) {
   return `${Math.floor(total / HOUR)}${toIso(total).slice(13, 19)}`;
 }
 
-function planOf(today, { t, format }) {
-  if (today.holidayName) return today.holidayName;
-  if (today.leave === 1) return t('face.onLeave');
-  if (!today.isWorkday) return t('dayOff');
-  return t('face.startsAt', { time: format.time(today.workStartsAt) });
-}
-
 function readingOf(today, now, words) {
   const { t, format } = words;
   const last = today.sessions.at(-1);
-  if (!last) return [t('face.out'), format.time(now), planOf(today, words)];
+  if (!last) {
+    const plan = today.leave === 1 ? t('face.onLeave') : describeShift(today, words);
+    return [t('face.out'), format.time(now), plan];
+  }
   if (!last.out) {
     const since = t('face.since', { time: format.time(last.in.at) });
     return [t('face.worked'), runningTime(today.sessions, now), since];

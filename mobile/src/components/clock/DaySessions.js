@@ -7,9 +7,18 @@ import EventRow from './EventRow.js';
 
 export default function DaySessions({ day, onCorrect }) {
   const { t } = useTranslation('clock');
+  if (day.sessions.length === 0) {
+    return (
+      day.hasBegun &&
+      day.leave < 1 && (
+        <Text color="muted" centered>
+          {t('day.noSessions')}
+        </Text>
+      )
+    );
+  }
   return (
     <Section title={t('day.sessions')}>
-      {day.sessions.length === 0 && <Text color="muted">{t('day.noSessions')}</Text>}
       {day.sessions.map((pair) => (
         <ListCard key={pair.in.id}>
           <EventRow event={pair.in} onCorrect={onCorrect} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { describeChange } from '../corrections/describeChange.js';
 import ListRow from '../ui/ListRow.js';
 import Text from '../ui/Text.js';
 import { describeDistance, describePosition } from './describePlace.js';
@@ -28,12 +29,10 @@ function remarksOn({ workplace, metresAway, source, receivedAt, review }, words)
 export default function EventRow({ event, onCorrect }) {
   const { t } = useTranslation('clock');
   const format = useFormat();
-  const isOnItsDay = format.wallClock(event.at).date === event.date;
-  const time = isOnItsDay ? format.time(event.at) : format.dateTime(event.at);
   return (
     <ListRow
       {...EVENT_LOOKS[event.type]}
-      title={`${t(`types.${event.type}`)} · ${time}`}
+      title={describeChange(event, { t, format })}
       detail={whereFrom(event, { t, format })}
       onPress={onCorrect && (() => onCorrect({ event }))}
     >

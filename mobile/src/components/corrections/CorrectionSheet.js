@@ -1,3 +1,4 @@
+import { OPPOSITE_TYPE } from '@punchline/rules/attendance/taps';
 import { correctionFormSchema } from '@punchline/rules/schemas/corrections';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +43,8 @@ export default function CorrectionSheet({ day, target, onClose }) {
     form.reset({ ...form.getValues(), ...draftOf({ ...subject, action: chosen }) });
   }
 
+  const labelOf = (choice) =>
+    t(choice === 'add' ? `add.${OPPOSITE_TYPE[target.event.type]}` : `actions.${choice}`);
   const shown = [rivalOf(day, target.event), target.event, target.openedBy].filter(Boolean);
   return (
     <FormSheet
@@ -62,7 +65,7 @@ export default function CorrectionSheet({ day, target, onClose }) {
       {actions.length > 1 && (
         <ChoiceChips
           label={t('action')}
-          options={actions.map((value) => ({ value, label: t(`actions.${value}`) }))}
+          options={actions.map((value) => ({ value, label: labelOf(value) }))}
           value={action}
           onChange={chooseAction}
           hint={t(`hints.${action}`, { context: target.event.review })}

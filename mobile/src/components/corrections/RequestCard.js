@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useDecideRequest } from '../../api/corrections.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSession } from '../../store/SessionContext.js';
+import RequestStatusChip from '../leave/RequestStatusChip.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
-import Chip from '../ui/Chip.js';
 import ReviewButtons from '../ui/ReviewButtons.js';
 import Row from '../ui/Row.js';
 import Text from '../ui/Text.js';
 import { showToast } from '../ui/toast.js';
-import { describeChange } from './describeChange.js';
+import { describeRequest } from './describeChange.js';
 import PersonDayRow from './PersonDayRow.js';
-import RejectRequestSheet from './RejectRequestSheet.js';
-
-const TONES = { pending: 'warning', approved: 'success', rejected: 'danger', cancelled: 'neutral' };
+import RejectCorrectionSheet from './RejectCorrectionSheet.js';
 
 export default function RequestCard({ request, withPerson }) {
   const { t } = useTranslation('corrections');
@@ -30,8 +28,8 @@ export default function RequestCard({ request, withPerson }) {
     <Card>
       {withPerson && <PersonDayRow day={request} />}
       <Row spread wrap>
-        <Text variant="strong">{describeChange(request, { t, format })}</Text>
-        <Chip tone={TONES[status]} label={t(`request.${status}`)} />
+        <Text variant="strong">{describeRequest(request, { t, format })}</Text>
+        <RequestStatusChip request={request} />
       </Row>
       <Text color="muted">{request.reason}</Text>
       {reviewNote && <Text variant="caption">{`${reviewerName}: ${reviewNote}`}</Text>}
@@ -51,7 +49,9 @@ export default function RequestCard({ request, withPerson }) {
           onPress={() => cancel.mutate()}
         />
       )}
-      {isRejecting && <RejectRequestSheet request={request} onClose={() => setRejecting(false)} />}
+      {isRejecting && (
+        <RejectCorrectionSheet request={request} onClose={() => setRejecting(false)} />
+      )}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ export default function UnresolvedCard({ item, onFix }) {
         <Text variant="strong">{describeChange(item.event, { t, format })}</Text>
         <Chip tone="warning" label={t(`clock:causes.${item.cause}`)} />
       </Row>
-      <Button variant="soft" label={t(item.event.review ? 'review' : 'addOut')} onPress={onFix} />
+      <Button variant="soft" label={t(item.event.review ? 'review' : 'add.out')} onPress={onFix} />
     </Card>
   );
 }

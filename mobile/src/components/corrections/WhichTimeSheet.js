@@ -7,7 +7,9 @@ import Sheet from '../ui/Sheet.js';
 /** Asked first, because a time added beside a wrong one would leave the two out of order. */
 export default function WhichTimeSheet({ day: { sessions, flagged }, onChoose, onClose }) {
   const { t } = useTranslation('corrections');
-  const events = [...sessions.flatMap((pair) => [pair.in, pair.out]), ...flagged].filter(Boolean);
+  const events = [...sessions.flatMap((pair) => [pair.in, pair.out]), ...flagged]
+    .filter(Boolean)
+    .sort((a, b) => a.at.localeCompare(b.at));
   const additions = [
     { adding: 'in' },
     { adding: 'out', openedBy: sessions.find((pair) => !pair.out)?.in },

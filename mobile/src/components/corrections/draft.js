@@ -1,9 +1,8 @@
 // A correction's `target` is an `event` to put right, or the type that it is `adding`, perhaps to
 // end the session `openedBy` a clock-in. Its `day` has the person and their shift.
+import { USUAL_SHIFT_MINUTES } from '@punchline/rules/attendance/shifts';
 import { OPPOSITE_TYPE } from '@punchline/rules/attendance/taps';
-import { HOUR, toIso } from '@punchline/rules/time';
-
-const USUAL_SHIFT = 8 * HOUR;
+import { HOUR, MINUTE, toIso } from '@punchline/rules/time';
 
 /** What can be done about the target, the likeliest first. */
 export function actionsFor({ event }, isAdmin) {
@@ -34,8 +33,10 @@ function likelyAddition(day, { event, adding, openedBy }) {
     const at = rival ? timeBetween(rival, event) : Math.min(shiftStart, hourBefore);
     return { type: OPPOSITE_TYPE[event.type], at };
   }
-  if (adding === 'in') return { type: 'in', at: shiftStart };
-  const shiftEnd = day.workEndsAt ? Date.parse(day.workEndsAt) : shiftStart + USUAL_SHIFT;
+  if (adding === 'in') return { type: 'in', at: Math.min(shiftStart, Date.now()) };
+  const shiftEnd = day.workEndsAt
+    ? Date.parse(day.workEndsAt)
+    : shiftStart + USUAL_SHIFT_MINUTES * MINUTE;
   const hourIn = openedBy ? Date.parse(openedBy.at) + HOUR : 0;
   return { type: 'out', at: Math.min(Math.max(shiftEnd, hourIn), Date.now()) };
 }

@@ -1,7 +1,6 @@
 import { datesIn, monthRange } from '@punchline/rules/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
-import Card from '../ui/Card.js';
 import Chip from '../ui/Chip.js';
 import MonthGrid from '../ui/MonthGrid.js';
 import Row from '../ui/Row.js';
@@ -29,18 +28,17 @@ export default function OutCalendarCard({ month, rows, chosen, onChoose }) {
     },
   ]);
   return (
-    <Card>
-      <MonthGrid
-        month={month}
-        marks={Object.fromEntries(marks)}
-        dayComponent={OutDay}
-        onPressDay={onChoose}
-      />
+    <MonthGrid
+      month={month}
+      marks={Object.fromEntries(marks)}
+      dayComponent={OutDay}
+      onPressDay={onChoose}
+    >
       <Row wrap>
         {Object.entries(OUT_LOOKS).map(([status, look]) => (
           <Chip key={status} label={t(`out.legend.${status}`)} {...look} />
         ))}
       </Row>
-    </Card>
+    </MonthGrid>
   );
 }

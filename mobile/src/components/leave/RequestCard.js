@@ -5,7 +5,7 @@ import Card from '../ui/Card.js';
 import Row from '../ui/Row.js';
 import Stack from '../ui/Stack.js';
 import Text from '../ui/Text.js';
-import LeaveStatusChip from './LeaveStatusChip.js';
+import RequestStatusChip from './RequestStatusChip.js';
 import ReviewPanel from './ReviewPanel.js';
 import { useLeaveLine } from './useLeaveLine.js';
 
@@ -25,7 +25,7 @@ export default function RequestCard({ request }) {
           <Text variant="heading">{request.userName}</Text>
           <Row wrap spread gap="xs">
             <Text color="muted">{t(`types.${request.type}`)}</Text>
-            <LeaveStatusChip request={request} />
+            <RequestStatusChip request={request} />
           </Row>
         </Stack>
       </Row>

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../ui/Button.js';
 
-export default function RequestLeaveButton({ variant }) {
+/** The form starts on `date`, or else today. */
+export default function RequestLeaveButton({ variant, date }) {
   const navigation = useNavigation();
   const { t } = useTranslation('leave');
   return (
@@ -10,7 +11,7 @@ export default function RequestLeaveButton({ variant }) {
       variant={variant}
       icon="add"
       label={t('request.title')}
-      onPress={() => navigation.navigate('LeaveRequest')}
+      onPress={() => navigation.navigate('LeaveRequest', date && { date })}
     />
   );
 }

@@ -10,7 +10,7 @@ import BalanceAfterRow from './BalanceAfterRow.js';
 import ColleagueField from './ColleagueField.js';
 import HandoverFields from './HandoverFields.js';
 import OthersOff from './OthersOff.js';
-import RejectSheet from './RejectSheet.js';
+import RejectLeaveSheet from './RejectLeaveSheet.js';
 
 /** What a reviewer needs to know, and their two answers. */
 export default function ReviewPanel({ request }) {
@@ -46,7 +46,7 @@ export default function ReviewPanel({ request }) {
         }
         onReject={() => setRejecting(true)}
       />
-      {isRejecting && <RejectSheet request={request} onClose={() => setRejecting(false)} />}
+      {isRejecting && <RejectLeaveSheet request={request} onClose={() => setRejecting(false)} />}
     </FormProvider>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePayroll } from '../../api/payroll.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -11,7 +12,9 @@ import NobodyToPay from './NobodyToPay.js';
 export default function PayrollPreview({ range }) {
   const { t } = useTranslation('payroll');
   const format = useFormat();
+  const navigation = useNavigation();
   const payroll = usePayroll(range);
+  const lockMonth = { label: t('close.title'), onPress: () => navigation.navigate('MonthClose') };
   return (
     <Section title={format.range(range.from, range.to)}>
       <QueryState query={payroll} rows={2}>
@@ -25,6 +28,7 @@ export default function PayrollPreview({ range }) {
                 tone={locked ? 'success' : 'warning'}
                 icon={locked ? 'lock-closed' : 'lock-open'}
                 message={t(locked ? 'export.final' : 'export.mayChange')}
+                action={!locked && range.to < format.today() && lockMonth}
               />
             </>
           )

@@ -45,7 +45,7 @@ export default function UnresolvedCard({ review }) {
             key={`${userId} ${date}`}
             leading={<Avatar name={name} size={38} />}
             title={name}
-            detail={`${format.day(date, 'weekday')} · ${t(missingClockOut ? 'attendance:missingClockOut' : 'unresolved.underReview')}`}
+            detail={`${format.day(date, 'weekday')} · ${t(missingClockOut ? 'attendance:missingClockOut' : 'clock:tapUnderReview')}`}
             onPress={() => navigate('Day', { date, userId })}
           />
         ))}

@@ -5,15 +5,15 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttendanceDownload, useAttendanceReport } from '../../api/attendanceReports.js';
-import Card from '../ui/Card.js';
+import { useSession } from '../../store/SessionContext.js';
+import Banner from '../ui/Banner.js';
 import EmptyState from '../ui/EmptyState.js';
 import IconButton from '../ui/IconButton.js';
 import PagedList from '../ui/PagedList.js';
 import SearchField from '../ui/SearchField.js';
 import Stack from '../ui/Stack.js';
-import DayRow from './DayRow.js';
-import MonthRow from './MonthRow.js';
 import PeriodPicker from './PeriodPicker.js';
+import PersonReportCard from './PersonReportCard.js';
 import ReportSummary from './ReportSummary.js';
 import TeamFilterButton from './TeamFilterButton.js';
 
@@ -28,9 +28,8 @@ export default function AttendanceReport() {
   const [q, setSearch] = useState('');
   const report = useAttendanceReport({ date, month, teamId });
   const download = useAttendanceDownload();
-  const PersonRow = month ? MonthRow : DayRow;
-  const openCalendar = ({ userId }) =>
-    navigate('PersonAttendance', { userId, month: month ?? monthOf(report.data.date) });
+  const { isAdmin } = useSession();
+  const isAlone = isAdmin && !teamId && report.data?.isToday && report.data.rows.length === 1;
 
   const actions = (
     <>
@@ -57,6 +56,13 @@ export default function AttendanceReport() {
           onNarrow={(name) => setParams({ only: name })}
         />
       )}
+      {isAlone && (
+        <Banner
+          icon="people"
+          message={t('alone')}
+          action={{ label: t('leave:noReviewer.invite'), onPress: () => navigate('Invite') }}
+        />
+      )}
       {(q !== '' || report.data?.rows.length >= SEARCH_FROM) && (
         <SearchField label={t('search')} value={q} onChange={setSearch} />
       )}
@@ -73,9 +79,7 @@ export default function AttendanceReport() {
         <EmptyState icon="people-outline" title={t('empty.title')} message={t('empty.message')} />
       }
       renderItem={(row) => (
-        <Card flush role="group" aria-label={row.name}>
-          <PersonRow row={row} onPress={() => openCalendar(row)} />
-        </Card>
+        <PersonReportCard row={row} month={month ?? monthOf(report.data.date)} isDay={!month} />
       )}
     />
   );

@@ -14,7 +14,8 @@ export default function ReportSummary({ report, only, onNarrow }) {
   const facts = [
     team?.name,
     isToday ? t('presentOf', headcount) : t('people', { count: headcount.people }),
-    totals.hours > 0 && t('hours', { hours: format.number(totals.hours) }),
+    // Today's hours leave out everyone who is still in.
+    !isToday && totals.hours > 0 && t('hours', { hours: format.number(totals.hours) }),
     locked && t('locked'),
   ];
 

@@ -1,27 +1,25 @@
 import { isOvernight } from '@punchline/rules/attendance/shifts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat.js';
 import Banner from '../ui/Banner.js';
 import Card from '../ui/Card.js';
-import ChoiceChips from '../ui/ChoiceChips.js';
 import DateField from '../ui/DateField.js';
 import Field from '../ui/Field.js';
 import Row from '../ui/Row.js';
 import Stack from '../ui/Stack.js';
 import SwitchedFields from '../ui/SwitchedFields.js';
-import { weekdayOptions } from './scheduleWords.js';
+import WorkdaysField from './WorkdaysField.js';
 
-export default function ScheduleFields() {
+/** `children` go after the days and times, above the rarer options. */
+export default function ScheduleFields({ children }) {
   const { t } = useTranslation('schedules');
-  const format = useFormat();
   const overnight = isOvernight(useWatch());
   const field = (name) => ({ name, label: t(`fields.${name}`) });
   const time = (name) => ({ ...field(name), as: DateField, mode: 'time' });
   return (
     <>
       <Field {...field('name')} placeholder={t('namePlaceholder')} />
-      <Field {...field('workdays')} as={ChoiceChips} multiple options={weekdayOptions(format)} />
+      <Field {...field('workdays')} as={WorkdaysField} />
       <Row gap="md" align="flex-start">
         <Stack grow>
           <Field {...time('start')} />
@@ -31,6 +29,7 @@ export default function ScheduleFields() {
         </Stack>
       </Row>
       {overnight && <Banner icon="moon" message={t('overnight')} />}
+      {children}
       <Card>
         <SwitchedFields
           name="breakMin"

@@ -3,20 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { usePeople, useTeams } from '../../api/people.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSession } from '../../store/SessionContext.js';
+import Avatar from '../ui/Avatar.js';
+import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
+import IconBadge from '../ui/IconBadge.js';
 import ListCard from '../ui/ListCard.js';
 import ListRow from '../ui/ListRow.js';
 import OptionSheet from '../ui/OptionSheet.js';
 import Section from '../ui/Section.js';
-import Text from '../ui/Text.js';
 import AssignScheduleSheet from './AssignScheduleSheet.js';
 import { levelOf } from './scheduleWords.js';
 
-const ICONS = {
-  person: 'person-outline',
-  team: 'people-outline',
-  organisation: 'business-outline',
-};
+const HolderPicture = ({ holder: { userId, teamId, name } }) =>
+  userId ? (
+    <Avatar name={name} size={38} />
+  ) : (
+    <IconBadge icon={teamId ? 'people-outline' : 'business-outline'} />
+  );
 
 export default function ScheduleHoldersCard({ schedule }) {
   const { t } = useTranslation('schedules');
@@ -35,13 +38,13 @@ export default function ScheduleHoldersCard({ schedule }) {
   return (
     <Section title={t('holders.title')}>
       {schedule.holders.length === 0 ? (
-        <Text color="muted">{t('holders.none')}</Text>
+        <Banner tone="warning" message={t('holders.none')} />
       ) : (
         <ListCard>
           {schedule.holders.map((holder) => (
             <ListRow
               key={holder.userId ?? holder.teamId ?? organisation.id}
-              icon={ICONS[levelOf(holder)]}
+              leading={<HolderPicture holder={holder} />}
               title={holder.name}
               detail={t('from', { date: format.day(holder.effectiveFrom) })}
               onPress={() => setChosen(holder)}
@@ -56,7 +59,8 @@ export default function ScheduleHoldersCard({ schedule }) {
           options={candidates.map((holder, value) => ({
             value,
             label: holder.name,
-            detail: t(`levels.${levelOf(holder)}`),
+            detail: holder.userId ? undefined : t(`levels.${levelOf(holder)}`),
+            leading: <HolderPicture holder={holder} />,
           }))}
           onChoose={(index) => setChosen(candidates[index])}
           onClose={() => setChoosing(false)}

@@ -10,12 +10,16 @@ import CorrectionSheet from '../../components/corrections/CorrectionSheet.js';
 import CorrectionTrail from '../../components/corrections/CorrectionTrail.js';
 import DayRequests from '../../components/corrections/DayRequests.js';
 import WhichTimeSheet from '../../components/corrections/WhichTimeSheet.js';
+import RequestLeaveButton from '../../components/leave/RequestLeaveButton.js';
 import Banner from '../../components/ui/Banner.js';
 import Button from '../../components/ui/Button.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSession } from '../../store/SessionContext.js';
+
+const couldBeLeave = ({ isWorkday, leave, sessions, locked }) =>
+  isWorkday && leave < 1 && sessions.length === 0 && !locked;
 
 export default function DayScreen({ route }) {
   const { t } = useTranslation('corrections');
@@ -49,6 +53,7 @@ export default function DayScreen({ route }) {
             <DaySummaryCard day={day} />
             {day.locked && <Banner icon="lock-closed" message={t('locked')} />}
             <DaySessions day={day} onCorrect={onCorrect} />
+            {isOwn && couldBeLeave(day) && <RequestLeaveButton variant="soft" date={date} />}
             <DayFlags flagged={day.flagged} onCorrect={onCorrect} />
             <DayRequests requests={day.requests} />
             <CorrectionTrail corrections={day.corrections} />

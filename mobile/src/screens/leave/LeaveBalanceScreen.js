@@ -1,5 +1,5 @@
 import { yearOf } from '@punchline/rules/leave/balance';
-import { useState } from 'react';
+import { balanceQuery } from '@punchline/rules/schemas/leave';
 import { useTranslation } from 'react-i18next';
 import { useLeaveBalance } from '../../api/leave.js';
 import BalanceActions from '../../components/leave/BalanceActions.js';
@@ -14,11 +14,11 @@ import Text from '../../components/ui/Text.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSession } from '../../store/SessionContext.js';
 
-export default function LeaveBalanceScreen({ route }) {
+export default function LeaveBalanceScreen({ navigation, route }) {
   const { t } = useTranslation('leave');
   const { user, isAdmin } = useSession();
-  const userId = route.params?.userId ?? user.id;
-  const [year, setYear] = useState(yearOf(useFormat().today()));
+  const thisYear = yearOf(useFormat().today());
+  const { userId = user.id, year = thisYear } = balanceQuery.catch({}).parse(route.params);
   const query = useLeaveBalance({ userId, year });
   const hasPrevious = year !== query.data?.firstYear;
   return (
@@ -28,7 +28,7 @@ export default function LeaveBalanceScreen({ route }) {
         <Stepper
           label={String(year)}
           hasPrevious={hasPrevious}
-          onStep={(step) => setYear(year + step)}
+          onStep={(step) => navigation.setParams({ year: year + step })}
         />
       }
     >

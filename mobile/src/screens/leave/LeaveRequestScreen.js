@@ -1,3 +1,4 @@
+import { date } from '@punchline/rules/schemas/fields';
 import { LEAVE_TYPES, leaveRequestSchema } from '@punchline/rules/schemas/leave';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +15,13 @@ import SwitchField from '../../components/ui/SwitchField.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
-export default function LeaveRequestScreen({ navigation }) {
+export default function LeaveRequestScreen({ navigation, route }) {
   const { t } = useTranslation('leave');
-  const today = useFormat().today();
+  const firstDay = date.catch(useFormat().today()).parse(route.params?.date);
   const form = useSchemaForm(leaveRequestSchema, {
     type: 'annual',
-    start: today,
-    end: today,
+    start: firstDay,
+    end: firstDay,
     halfDay: false,
     reason: '',
     handover: 'keep',

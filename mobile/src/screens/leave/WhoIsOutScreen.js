@@ -50,7 +50,14 @@ export default function WhoIsOutScreen() {
             />
           </Stack>
         }
-        empty={<EmptyState icon="people-outline" tone="success" title={t('out.nobody')} />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            tone="success"
+            title={t('out.nobody')}
+            message={t('out.about')}
+          />
+        }
         renderItem={(row) => <OutRow row={row} />}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import { usualEnd } from '@punchline/rules/attendance/shifts';
 import {
   DEFAULT_BREAK_AFTER_HOURS,
   MONDAY_TO_FRIDAY,
@@ -7,19 +8,25 @@ import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useCreateSchedule } from '../../api/schedules.js';
 import ScheduleFields from '../../components/schedules/ScheduleFields.js';
+import Field from '../../components/ui/Field.js';
 import FormScreen from '../../components/ui/FormScreen.js';
+import SwitchField from '../../components/ui/SwitchField.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSession } from '../../store/SessionContext.js';
 
-export default function NewScheduleScreen({ navigation }) {
+export default function NewScheduleScreen({ navigation, route }) {
   const { t } = useTranslation('schedules');
+  const { workStart } = useSession().organisation;
+  const forEveryone = Boolean(route.params?.forEveryone);
   const form = useSchemaForm(scheduleSchema, {
-    name: '',
+    name: forEveryone ? t('everyone.name') : '',
     workdays: MONDAY_TO_FRIDAY,
-    start: '09:00',
-    end: '17:00',
+    start: workStart,
+    end: usualEnd(workStart),
     turnover: null,
     breakMin: 0,
     breakAfterHours: DEFAULT_BREAK_AFTER_HOURS,
+    forEveryone,
     clientId: uuid(),
   });
   const create = useCreateSchedule({ form });
@@ -28,9 +35,18 @@ export default function NewScheduleScreen({ navigation }) {
       title={t('new')}
       form={form}
       write={create}
-      onSaved={({ id }) => navigation.replace('Schedule', { id })}
+      onSaved={({ id }) =>
+        create.variables.forEveryone ? navigation.goBack() : navigation.replace('Schedule', { id })
+      }
     >
-      <ScheduleFields />
+      <ScheduleFields>
+        <Field
+          name="forEveryone"
+          as={SwitchField}
+          label={t('everyone.label')}
+          hint={t('everyone.hint')}
+        />
+      </ScheduleFields>
     </FormScreen>
   );
 }

@@ -2,27 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteSchedule, useSchedule } from '../../api/schedules.js';
 import ScheduleHoldersCard from '../../components/schedules/ScheduleHoldersCard.js';
 import ScheduleHoursCard from '../../components/schedules/ScheduleHoursCard.js';
-import Button from '../../components/ui/Button.js';
+import DeleteButton from '../../components/ui/DeleteButton.js';
 import IconButton from '../../components/ui/IconButton.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
-import { useConfirm } from '../../store/ConfirmContext.js';
 
 export default function ScheduleScreen({ navigation, route }) {
   const { id } = route.params;
   const { t } = useTranslation('schedules');
-  const confirm = useConfirm();
   const remove = useDeleteSchedule({ onSuccess: () => navigation.goBack() });
   const query = useSchedule(id, { enabled: !remove.isPending && !remove.isSuccess });
-
-  async function askToDelete({ name }) {
-    const question = {
-      title: t('delete.title', { name }),
-      message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-    };
-    if (await confirm(question)) remove.mutate(id);
-  }
 
   const edit = () => navigation.navigate('EditSchedule', { id });
   return (
@@ -35,13 +24,12 @@ export default function ScheduleScreen({ navigation, route }) {
           <>
             <ScheduleHoursCard schedule={schedule} />
             <ScheduleHoldersCard schedule={schedule} />
-            <Button
+            <DeleteButton
               label={t('delete.label')}
-              icon="trash-outline"
-              variant="plain"
-              tone="danger"
+              title={t('delete.title', { name: schedule.name })}
+              message={t('delete.message')}
               busy={remove.isPending}
-              onPress={() => askToDelete(schedule)}
+              onDelete={() => remove.mutate(id)}
             />
           </>
         )}

@@ -2,13 +2,11 @@ import { rejectionSchema } from '@punchline/rules/schemas/leave';
 import { useTranslation } from 'react-i18next';
 import { useLeaveAction } from '../../api/leave.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import Field from '../ui/Field.js';
-import FormSheet from '../ui/FormSheet.js';
-import Text from '../ui/Text.js';
 import { showToast } from '../ui/toast.js';
+import RejectionSheet from './RejectionSheet.js';
 import { useLeaveLine } from './useLeaveLine.js';
 
-export default function RejectSheet({ request, onClose }) {
+export default function RejectLeaveSheet({ request, onClose }) {
   const { t } = useTranslation('leave');
   const lineOf = useLeaveLine();
   const form = useSchemaForm(rejectionSchema, { reviewNote: '' });
@@ -20,21 +18,12 @@ export default function RejectSheet({ request, onClose }) {
     },
   });
   return (
-    <FormSheet
-      title={t('review.reject')}
+    <RejectionSheet
+      name={request.userName}
+      summary={lineOf(request)}
       form={form}
       write={reject}
-      submitLabel={t('common:actions.reject')}
-      submitTone="danger"
       onClose={onClose}
-    >
-      <Text color="muted">{lineOf(request)}</Text>
-      <Field
-        name="reviewNote"
-        label={t('fields.reason')}
-        hint={t('fields.readBy', { name: request.userName })}
-        multiline
-      />
-    </FormSheet>
+    />
   );
 }
