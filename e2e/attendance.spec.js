@@ -121,6 +121,22 @@ test('a Supervisor goes from Home to who is late, a month, its CSV and one calen
   await expect(page.getByRole('radio', { name: 'Day' })).toBeChecked();
 });
 
+test('with no signal, yesterday’s counts are not shown as today’s', async ({
+  openApp,
+  company,
+  server,
+  setTime,
+}) => {
+  await workAt(server.clock, company.employee, '2027-03-01T09:00Z');
+  const page = await openApp(company.supervisor);
+  await expect(button(page, 'In now: 1')).toBeVisible();
+  await page.context().setOffline(true);
+  await setTime('2027-03-02T08:30:00Z');
+  await page.clock.fastForward('01:00');
+  await expect(text(page, 'Tuesday, March 2')).toBeVisible();
+  await expect(button(page, /^In now/)).toBeHidden();
+});
+
 test('an Admin narrows the table and its CSV by name and by team', async ({
   openApp,
   company: { admin, hire, team },

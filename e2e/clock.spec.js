@@ -135,6 +135,7 @@ test('C5: after midnight the clock asks whether this is yesterday’s end or tod
   await tap(page, 'Finish yesterday');
   await tap(page, /A clock time is under review/);
   await expect(text(page, 'After the day ended')).toBeVisible();
+  await expect(text(page, 'Clock-out to confirm')).toBeVisible();
 });
 
 test('C6: a second phone that had not heard of the clock-in says so', async ({

@@ -1,5 +1,5 @@
 import { accessibilityFaults } from './support/accessibility.js';
-import { button, fillIn, openFromMore, pickDate, tap, text } from './support/actions.js';
+import { button, field, fillIn, openFromMore, pickDate, tap, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const pick = (page, name) => page.getByRole('radio', { name }).click();
@@ -27,27 +27,31 @@ test('C8: an Admin clears the list in a few taps, and the person sees the trail'
   await tap(office, /3 clock times to fix/);
   await tap(cardOf('Eve Evans'), 'Add clock-out');
   await pickDate(office, 'Clock-out time', '2027-03-01T16:30');
+  await expect(field(office, 'Reason')).toHaveValue('Forgot to clock out');
+  await fillIn(office, { Reason: '' });
   await tap(office, 'Save correction');
   await expect(text(office, 'Fill this in.')).toBeVisible();
   expect(await accessibilityFaults(office)).toEqual([]);
-  await pick(office, 'Forgot to clock out');
+  await fillIn(office, { Reason: 'Left the phone at work' });
   await tap(office, 'Save correction');
   await expect(cardOf('Eve Evans')).toBeHidden();
 
   await tap(cardOf('Otto Olsen'), 'Review');
-  await pick(office, 'Checked, and the time is right');
   await tap(office, 'Save correction');
   await expect(cardOf('Otto Olsen')).toBeHidden();
 
   await tap(cardOf('Sam Super'), 'Review');
-  await pick(office, 'Void');
+  await pick(office, 'Change');
+  await expect(field(office, 'Reason')).toHaveValue('The recorded time was wrong');
   await fillIn(office, { Reason: 'Was not at work' });
+  await pick(office, 'Void');
+  await expect(field(office, 'Reason')).toHaveValue('Was not at work');
   await tap(office, 'Save correction');
   await expect(text(office, 'Nothing to fix')).toBeVisible();
 
   await expect(text(phone, '7 h 30 min')).toBeVisible();
   await expect(text(phone, /^Added by Ada Admin · Today/)).toBeVisible();
-  await expect(text(phone, 'Forgot to clock out')).toBeVisible();
+  await expect(text(phone, 'Left the phone at work')).toBeVisible();
   expect(await accessibilityFaults(phone)).toEqual([]);
 });
 
@@ -66,7 +70,6 @@ test('C6: of two clock-ins in a row, the Admin sees both and is offered a time b
   await tap(office, 'Review');
   await expect(text(office.getByRole('dialog'), /^Clock-in · /)).toHaveText([/9:00/, /9:30/]);
   await expect(button(office, /^Clock-out time: Yesterday, 9:15/)).toBeVisible();
-  await pick(office, 'Forgot to clock out');
   await tap(office, 'Save correction');
   await expect(text(office, 'Nothing to fix')).toBeVisible();
 });
@@ -105,6 +108,22 @@ test('a person asks for a correction, and their Supervisor rejects one and appro
   await expect(text(phone, /^Changed by Sam Super/)).toBeVisible();
 });
 
+test('once a missing clock-out has been asked for, Home says so', async ({
+  openApp,
+  company: { employee },
+  setTime,
+}) => {
+  await setTime('2027-03-02T08:00:00Z');
+  await queueTaps(employee, { '2027-03-01T09:00:00Z': 'in' });
+  const phone = await openApp(employee);
+  await tap(phone, /Missing clock-out/);
+  await tap(phone, /counts 0 hours/);
+  await tap(phone, 'Send request');
+  await expect(button(phone, 'Cancel request')).toBeVisible();
+  await tap(phone, 'Back');
+  await expect(button(phone, /Correction requested/)).toContainText('Yesterday');
+});
+
 test('a day with no taps at all is put right by two requests, approved in any order', async ({
   openApp,
   company: { admin, employee },
@@ -115,7 +134,6 @@ test('a day with no taps at all is put right by two requests, approved in any or
   for (const [index, type] of ['in', 'out'].entries()) {
     await tap(phone, 'Request a correction');
     await tap(phone, `A missing clock-${type}`);
-    await pick(phone, `Forgot to clock ${type}`);
     await tap(phone, 'Send request');
     await expect(button(phone, 'Cancel request')).toHaveCount(index + 1);
   }
@@ -176,7 +194,6 @@ test('a tap that arrives after its month was locked waits, and its confirmation 
   await admin.post('/month-locks/2027-03/reopen', { reason: 'A late clock-out' });
   const office = await openApp(admin, { path: '/corrections' });
   await tap(office, 'Review');
-  await pick(office, 'Checked, and the time is right');
   await tap(office, 'Save correction');
   await expect(text(office, 'Nothing to fix')).toBeVisible();
   await expect(text(phone, /^8\sh/)).toBeVisible();

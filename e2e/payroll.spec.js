@@ -122,6 +122,16 @@ test('reopening a month needs a reason, which the audit log shows', async ({
   await expect(text(page, /grace/i)).toBeHidden();
 });
 
+test('an export that takes in today warns of those still clocked in', async ({
+  openApp,
+  company,
+  server,
+}) => {
+  await workAt(server.clock, company.employee, '2027-03-01T09:00Z');
+  const page = await openApp(company.admin, { path: '/payroll-export' });
+  await expect(text(page, /^1 person is still clocked in/)).toBeVisible();
+});
+
 test('a new business starts on its first month, and has nobody to pay before it', async ({
   company,
   openApp,

@@ -1,4 +1,5 @@
 import { MINUTE } from '@punchline/rules/time';
+import { useToday } from '../hooks/useToday.js';
 import { useResource } from './reads.js';
 import { useDownload } from './useDownload.js';
 
@@ -17,8 +18,12 @@ export const useFigures = (path, options) =>
 export const useMonthAttendance = ({ month, userId }) =>
   useFigures('/attendance', { params: { month, userId }, keep: !userId });
 
-export const useTeamToday = () => useFigures('/reports/attendance/today', { keep: true });
+/** For a call that may mean "today": the date in its key keeps yesterday's answer from showing. */
+const useFiguresOfToday = (path, { params, keep }) =>
+  useFigures(path, { params, keep, queryKey: [path, params ?? {}, useToday()] });
 
-export const useAttendanceReport = (params) => useFigures('/reports/attendance', { params });
+export const useTeamToday = () => useFiguresOfToday('/reports/attendance/today', { keep: true });
+
+export const useAttendanceReport = (params) => useFiguresOfToday('/reports/attendance', { params });
 
 export const useAttendanceDownload = () => useDownload('/reports/attendance');

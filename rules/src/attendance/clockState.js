@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE, addDays } from '../time.js';
 import { buildDays } from './days.js';
+import { hasOutToConfirm } from './sessions.js';
 
 const ASK_ABOUT_YESTERDAY_FOR = 18 * HOUR;
 const LONG_DAY = 9 * HOUR;
@@ -18,7 +19,7 @@ function daysThrough(calendarDays, instant) {
 
 function stillFinishable(yesterday, today, now) {
   if (!yesterday?.missingClockOut || today.sessions.length > 0) return null;
-  if (yesterday.flagged.some(({ cause }) => cause === 'after_day_end')) return null;
+  if (hasOutToConfirm(yesterday)) return null;
   const { at } = yesterday.sessions.at(-1).in;
   return now - at < ASK_ABOUT_YESTERDAY_FOR ? at : null;
 }

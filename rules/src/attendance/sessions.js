@@ -31,3 +31,7 @@ export function pairEvents(calendarDays, events) {
   }
   return days;
 }
+
+/** Whether the clock-out that a paired day lacks is there, and only waits to be confirmed. */
+export const hasOutToConfirm = ({ flagged }) =>
+  flagged.some(({ cause }) => cause === 'after_day_end');

@@ -30,6 +30,7 @@ export function dayRows(db, calendar, { team, date, isToday, now }) {
     return Object.assign(toPersonRow(person), {
       status: day.status,
       isWorkday: planned[index].isWorkday,
+      expected: day.present > 0 || (planned[index].isExpected && day.leave < 1),
       missingClockOut: day.missingClockOut,
       firstIn: toIso(firstIn),
       lastOut: toIso(lastOut),

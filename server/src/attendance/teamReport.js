@@ -5,7 +5,7 @@ import { dayRows } from './dayRows.js';
 import { figuresOfTeam, toPersonRow } from './figures.js';
 import { teamAttendance } from './team.js';
 
-const COUNTED = ['clockedIn', 'present', 'late', 'absent', 'leave'];
+const COUNTED = ['expected', 'clockedIn', 'present', 'late', 'absent', 'leave'];
 
 const countHeads = (rows) => ({
   people: rows.length,

@@ -31,11 +31,14 @@ export function announceTap(context, actor, calendar, { event, days, place }) {
   const { id } = review ? event : (lastSession.out ?? lastSession.in);
   const latest = id === event.id ? event : findEvent(context.db, id);
   const { workplace, metresAway } = latest;
-  const { time } = calendar.wallClock(latest.at);
+  const wall = calendar.wallClock(latest.at);
+  // A time after midnight is told with its own date, and opens the day that it belongs to.
+  const open =
+    wall.date === date ? undefined : { screen: 'Day', params: { userId: actor.id, date } };
   publishAttendance(context, actor, actor.id, {
     to: overseersOf(context.db, actor),
     key: `clock:notices.${latest.type}.${remarkOn(latest, review)}`,
-    params: { name: actor.name, date, time, workplace, metresAway },
+    params: { name: actor.name, date: wall.date, time: wall.time, workplace, metresAway, open },
     groupKey: `clock ${date} ${actor.id}`,
   });
 }

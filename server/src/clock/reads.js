@@ -3,7 +3,7 @@ import { addDays, monthOf } from '@punchline/rules/time';
 import { attendanceOf } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { correctionsOn } from '../corrections/queries.js';
-import { requestsOn } from '../corrections/requestQueries.js';
+import { datesAskedAbout, requestsOn } from '../corrections/requestQueries.js';
 import { presentRequestsTo } from '../corrections/reviewers.js';
 import { NEWEST, positionOf, toPage } from '../http/paging.js';
 import { approvedLeaveBetween } from '../leave/approved.js';
@@ -32,7 +32,8 @@ export function readClock({ db, clock }, actor) {
     leave: approvedLeaveBetween(db, [actor.id], from, to),
   };
   const { status, clockedIn } = clockStateAt(basis, now).today;
-  return { now, date, status, clockedIn, ...basis };
+  const requestedDates = datesAskedAbout(db, actor.id, from);
+  return { now, date, status, clockedIn, requestedDates, ...basis };
 }
 
 export function readDay({ db, clock }, actor, { date, userId = actor.id }) {

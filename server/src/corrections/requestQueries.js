@@ -30,6 +30,14 @@ export const findRequestByClientId = (db, userId, clientId) =>
 export const requestsOn = (db, userId, date) =>
   sql(db, `${REQUESTS} WHERE userId = ? AND date = ? ORDER BY seq`).all(userId, date).map(toRecord);
 
+export const datesAskedAbout = (db, userId, from) =>
+  sql(
+    db,
+    "SELECT DISTINCT date FROM correctionRequests WHERE userId = ? AND date >= ? AND status = 'pending'",
+  )
+    .pluck()
+    .all(userId, from);
+
 /** Gives rows, which still have the `seq` to page by. */
 export const requestsBefore = (db, { userIds, status, seq, count }) =>
   sql(

@@ -1,10 +1,11 @@
+import { hasOutToConfirm } from '@punchline/rules/attendance/sessions';
 import { clearUnresolved, insertUnresolved } from './unresolvedQueries.js';
 
 function unresolvedOn({ date, endsAt, sessions, flagged }) {
   const found = flagged.map(({ event, cause }) => ({ date, eventId: event.id, cause, dueAt: 0 }));
   const last = sessions.at(-1);
   // A clock-out that waits to be confirmed is the same matter as the session it would close.
-  if (last?.out === null && !flagged.some(({ cause }) => cause === 'after_day_end')) {
+  if (last?.out === null && !hasOutToConfirm({ flagged })) {
     found.push({ date, eventId: last.in.id, cause: 'missing_clock_out', dueAt: endsAt });
   }
   return found;

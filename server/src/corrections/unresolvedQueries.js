@@ -1,7 +1,8 @@
 import { sql } from '../db/sql.js';
 
 // A day whose person has asked for a correction is listed as that request, until it is decided.
-const DUE = `users JOIN unresolvedEvents ON userId = users.id WHERE orgId = @orgId AND dueAt <= @now
+// Someone deactivated can no longer clock out, so their open session is due at once.
+const DUE = `users JOIN unresolvedEvents ON userId = users.id WHERE orgId = @orgId AND (dueAt <= @now OR NOT active)
   AND NOT EXISTS (
     SELECT 1 FROM correctionRequests asked
     WHERE status = 'pending' AND asked.userId = users.id AND asked.date = unresolvedEvents.date)`;

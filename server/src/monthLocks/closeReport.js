@@ -1,3 +1,4 @@
+import { hasOutToConfirm } from '@punchline/rules/attendance/sessions';
 import { monthRange, toIso } from '@punchline/rules/time';
 import { figuresOfTeam } from '../attendance/figures.js';
 import { teamAttendance } from '../attendance/team.js';
@@ -12,7 +13,12 @@ const listUnresolvedDays = (team) =>
     .flatMap(({ userId, name, days }) =>
       days
         .filter((day) => day.unresolved)
-        .map(({ date, missingClockOut }) => ({ userId, name, date, missingClockOut })),
+        .map((day) => ({
+          userId,
+          name,
+          date: day.date,
+          missingClockOut: day.missingClockOut && !hasOutToConfirm(day),
+        })),
     )
     .sort((a, b) => a.date.localeCompare(b.date));
 

@@ -87,8 +87,10 @@ test('today’s summary counts who is in now, late, absent and on leave, and hol
 
   assert.deepEqual(await admin.get('/reports/attendance/today'), {
     date: '2027-03-01',
-    headcount: { people: 4, clockedIn: 1, present: 2, late: 1, absent: 1, leave: 1 },
+    headcount: { people: 4, expected: 3, clockedIn: 1, present: 2, late: 1, absent: 1, leave: 1 },
   });
+  await admin.patch(`/users/${admin.id}`, { expectedToClockIn: false });
+  assert.equal((await admin.get('/reports/attendance/today')).headcount.expected, 2);
 });
 
 test('someone on a night shift is in now after midnight, and the shift counts once', async (t) => {

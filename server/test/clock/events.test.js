@@ -66,6 +66,29 @@ test('C5: a clock-out after the day ended counts on the day of its clock-in, onc
   assert.deepEqual([await hours('01'), await hours('02'), await unresolved()], [7.5, 0, []]);
 });
 
+test('C5: a clock-out after midnight is told with its own date, and is not called missing', async (t) => {
+  const { online, admin, supervisor, employee } = await clockFor(t);
+  await online('in', '01T23:00');
+  await online('out', '02T00:45');
+  const [notice] = (await supervisor.get('/notifications')).items;
+  assert.match(notice.text, /under review: Mar 2, 2027, 12:45/);
+  assert.deepEqual(notice.params.open.params, { userId: employee.id, date: '2027-03-01' });
+  const [day] = (await admin.get('/reports/month-close?month=2027-03')).unresolvedDays;
+  assert.deepEqual([day.date, day.missingClockOut], ['2027-03-01', false]);
+});
+
+test('the open session of someone deactivated is listed to fix at once', async (t) => {
+  const { online, clock, admin, employee, correct, unresolved } = await clockFor(t);
+  await online('in', '01T09:00');
+  clock.set(march('01T12:00'));
+  assert.deepEqual(await unresolved(), []);
+  await admin.patch(`/users/${employee.id}`, { active: false });
+  assert.deepEqual(await unresolved(), ['01 missing_clock_out']);
+  await correct({ userId: employee.id, type: 'out', at: march('01T12:00') });
+  const { totals } = await admin.get(`/attendance?month=2027-03&userId=${employee.id}`);
+  assert.deepEqual([totals.hours, await unresolved()], [3, []]);
+});
+
 test('C6: each queued arrival pairs its day afresh and clears the flags it resolves', async (t) => {
   const { queued, clock, hours, unresolved } = await clockFor(t);
   clock.set(march('01T18:00'));

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMonthAttendance } from '../../api/attendanceReports.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useToday } from '../../hooks/useToday.js';
 import { CLOCK_LANE } from '../../outbox/clockTap.js';
 import { useOutbox } from '../../store/OutboxContext.js';
 import Banner from '../ui/Banner.js';
@@ -16,7 +16,7 @@ import CalendarLegend from './CalendarLegend.js';
 import MonthStepper from './MonthStepper.js';
 import TotalsCard from './TotalsCard.js';
 
-const marksOf = ({ days, today }, unsentDates) =>
+const marksOf = (days, today, unsentDates) =>
   Object.fromEntries(
     days.map((day) => [
       day.date,
@@ -29,7 +29,7 @@ export default function MonthCalendar({ userId, firstMonth }) {
   const navigation = useNavigation();
   const { t } = useTranslation('attendance');
   const format = useFormat();
-  const today = format.wallClock(useNow()).date;
+  const today = useToday();
   const [chosenMonth, setMonth] = useState(firstMonth);
   const month = chosenMonth ?? monthOf(today);
   const attendance = useMonthAttendance({ month, userId });
@@ -49,7 +49,7 @@ export default function MonthCalendar({ userId, firstMonth }) {
           <>
             <MonthGrid
               month={month}
-              marks={marksOf(data, unsentDates)}
+              marks={marksOf(data.days, today, unsentDates)}
               dayComponent={CalendarDay}
               onPressDay={openDay}
             >

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import ListCard from '../ui/ListCard.js';
-import ListRow from '../ui/ListRow.js';
 import Section from '../ui/Section.js';
 import Text from '../ui/Text.js';
 import EventRow from './EventRow.js';
+import OpenEndRow from './OpenEndRow.js';
 
 export default function DaySessions({ day, onCorrect }) {
   const { t } = useTranslation('clock');
@@ -22,16 +22,10 @@ export default function DaySessions({ day, onCorrect }) {
       {day.sessions.map((pair) => (
         <ListCard key={pair.in.id}>
           <EventRow event={pair.in} onCorrect={onCorrect} />
-          {pair.out && <EventRow event={pair.out} onCorrect={onCorrect} />}
-          {!pair.out && day.clockedIn && <ListRow icon="time-outline" title={t('day.stillIn')} />}
-          {!pair.out && day.missingClockOut && (
-            <ListRow
-              icon="alert-circle-outline"
-              tone="warning"
-              title={t('causes.missing_clock_out')}
-              detail={t('day.countsNothing')}
-              onPress={onCorrect && (() => onCorrect({ openedBy: pair.in }))}
-            />
+          {pair.out ? (
+            <EventRow event={pair.out} onCorrect={onCorrect} />
+          ) : (
+            <OpenEndRow day={day} openedBy={pair.in} onCorrect={onCorrect} />
           )}
         </ListCard>
       ))}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useClock } from '../../api/clock.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import OutboxRow from '../outbox/OutboxRow.js';
 import Card from '../ui/Card.js';
@@ -9,12 +10,14 @@ export default function DayToFixCard({ day: { date, flagged } }) {
   const navigation = useNavigation();
   const { t } = useTranslation('clock');
   const format = useFormat();
+  const isRequested = useClock().data?.requestedDates?.includes(date);
+  const fault = flagged.length > 0 ? 'tapUnderReview' : 'causes.missing_clock_out';
   return (
     <Card flush>
       <ListRow
-        icon="alert-circle-outline"
+        icon={isRequested ? 'hourglass-outline' : 'alert-circle-outline'}
         tone="warning"
-        title={t(flagged.length > 0 ? 'tapUnderReview' : 'causes.missing_clock_out')}
+        title={t(isRequested ? 'correctionRequested' : fault)}
         detail={format.nearDay(date)}
         onPress={() => navigation.navigate('Day', { date })}
       >

@@ -22,12 +22,8 @@ export default function CorrectionSheet({ day, target, onClose }) {
   const actions = actionsFor(target, isAdmin);
   const [action, setAction] = useState(actions[0]);
   const format = useFormat();
-  const subject = { action, day, target, format };
-  const form = useSchemaForm(correctionFormSchema, {
-    ...draftOf(subject),
-    reason: '',
-    clientId: uuid(),
-  });
+  const subject = { action, day, target, format, t };
+  const form = useSchemaForm(correctionFormSchema, { ...draftOf(subject), clientId: uuid() });
   const send = useSendCorrection({
     isAdmin,
     form,
@@ -40,7 +36,9 @@ export default function CorrectionSheet({ day, target, onClose }) {
 
   function chooseAction(chosen) {
     setAction(chosen);
-    form.reset({ ...form.getValues(), ...draftOf({ ...subject, action: chosen }) });
+    const values = form.getValues();
+    const ownReason = values.reason !== draftOf(subject).reason && { reason: values.reason };
+    form.reset({ ...values, ...draftOf({ ...subject, action: chosen }), ...ownReason });
   }
 
   const labelOf = (choice) =>

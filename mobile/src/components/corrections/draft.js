@@ -46,10 +46,11 @@ function onTheWall(instant, format) {
   return `${date}T${time}`;
 }
 
-/** The `type` and `at` that the form starts from. */
-export function draftOf({ action, day, target, format }) {
+/** The `type`, `at` and usual `reason` that the form starts from. */
+export function draftOf({ action, day, target, format, t }) {
   const { type, at } = action === 'add' ? likelyAddition(day, target) : target.event;
-  return { type, at: onTheWall(at, format) };
+  const reason = t(`corrections:reasons.${action === 'add' ? type : action}`);
+  return { type, at: onTheWall(at, format), reason };
 }
 
 export function bodyOf({ action, day, target: { event }, format }, { type, at, ...rest }) {

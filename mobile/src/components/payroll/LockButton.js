@@ -4,7 +4,7 @@ import { useLockMonth } from '../../api/payroll.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useConfirm } from '../../store/ConfirmContext.js';
 import Button from '../ui/Button.js';
-import { countUnresolved } from './UnresolvedCard.js';
+import { countUnresolved } from './countUnresolved.js';
 
 export default function LockButton({ review }) {
   const { t } = useTranslation('payroll');

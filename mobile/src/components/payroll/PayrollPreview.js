@@ -7,12 +7,14 @@ import Banner from '../ui/Banner.js';
 import QueryState from '../ui/QueryState.js';
 import Section from '../ui/Section.js';
 import NobodyToPay from './NobodyToPay.js';
+import StillInBanner from './StillInBanner.js';
 
 /** What the file will add up to, and whether that can still change. */
 export default function PayrollPreview({ range }) {
   const { t } = useTranslation('payroll');
   const format = useFormat();
   const navigation = useNavigation();
+  const today = format.today();
   const payroll = usePayroll(range);
   const lockMonth = { label: t('close.title'), onPress: () => navigation.navigate('MonthClose') };
   return (
@@ -24,11 +26,12 @@ export default function PayrollPreview({ range }) {
           ) : (
             <>
               <TotalsCard totals={totals} people={rows.length} />
+              {range.from <= today && today <= range.to && <StillInBanner />}
               <Banner
                 tone={locked ? 'success' : 'warning'}
                 icon={locked ? 'lock-closed' : 'lock-open'}
                 message={t(locked ? 'export.final' : 'export.mayChange')}
-                action={!locked && range.to < format.today() && lockMonth}
+                action={!locked && range.to < today && lockMonth}
               />
             </>
           )

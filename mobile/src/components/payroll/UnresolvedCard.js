@@ -6,9 +6,7 @@ import Banner from '../ui/Banner.js';
 import ListCard from '../ui/ListCard.js';
 import ListRow from '../ui/ListRow.js';
 import Section from '../ui/Section.js';
-
-export const countUnresolved = ({ totals, pendingLeave, pendingCorrections, tapsAfterLock }) =>
-  totals.unresolved + pendingLeave + pendingCorrections + tapsAfterLock;
+import { countUnresolved } from './countUnresolved.js';
 
 /** What could still change the month. Each row opens the place to settle it. */
 export default function UnresolvedCard({ review }) {

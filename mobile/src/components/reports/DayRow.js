@@ -5,11 +5,13 @@ import Avatar from '../ui/Avatar.js';
 import ListRow from '../ui/ListRow.js';
 import Text from '../ui/Text.js';
 
-function describeTimes({ inSince, firstIn, lastOut, isWorkday, status }, format, t) {
+function describeTimes({ inSince, firstIn, lastOut, isWorkday, expected, status }, format, t) {
   if (inSince) return t('inSince', { time: format.time(inSince) });
   if (lastOut) return `${format.time(firstIn)} – ${format.time(lastOut)}`;
   if (firstIn) return t('inAt', { time: format.time(firstIn) });
-  return !status && t(isWorkday ? 'clock:face.out' : 'clock:dayOff');
+  if (status) return null;
+  if (!isWorkday) return t('clock:dayOff');
+  return t(expected ? 'clock:face.out' : 'notExpected');
 }
 
 export default function DayRow({ row, onPress }) {

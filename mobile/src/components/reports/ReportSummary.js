@@ -13,7 +13,9 @@ export default function ReportSummary({ report, only, onNarrow }) {
   const { month, isToday, team, locked, headcount, totals } = report;
   const facts = [
     team?.name,
-    isToday ? t('presentOf', headcount) : t('people', { count: headcount.people }),
+    isToday && headcount.expected > 0
+      ? t('presentOf', headcount)
+      : t('people', { count: headcount.people }),
     // Today's hours leave out everyone who is still in.
     !isToday && totals.hours > 0 && t('hours', { hours: format.number(totals.hours) }),
     locked && t('locked'),

@@ -54,6 +54,9 @@ export default function DayScreen({ route }) {
             {day.locked && <Banner icon="lock-closed" message={t('locked')} />}
             <DaySessions day={day} onCorrect={onCorrect} />
             {isOwn && couldBeLeave(day) && <RequestLeaveButton variant="soft" date={date} />}
+            {!isOwn && day.absent > 0 && !day.locked && (
+              <Banner icon="airplane" message={t('clock:day.mayAskForLeave', { name: day.name })} />
+            )}
             <DayFlags flagged={day.flagged} onCorrect={onCorrect} />
             <DayRequests requests={day.requests} />
             <CorrectionTrail corrections={day.corrections} />

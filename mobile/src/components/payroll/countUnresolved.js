@@ -1,0 +1,2 @@
+export const countUnresolved = ({ totals, pendingLeave, pendingCorrections, tapsAfterLock }) =>
+  totals.unresolved + pendingLeave + pendingCorrections + tapsAfterLock;
