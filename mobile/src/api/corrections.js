@@ -25,6 +25,6 @@ export const useSendCorrection = ({ isAdmin, toBody, ...options }) =>
 export const useDecideRequest = (id, decision, options) =>
   useWrite({
     request: (api, body) => api.post(`/correction-requests/${id}/${decision}`, body),
-    changes,
+    changes: [...changes, 'notification.changed'],
     ...options,
   });

@@ -2,8 +2,8 @@ import { usePagedList, useResource } from './reads.js';
 import { useWrite } from './useWrite.js';
 
 const NOTIFICATIONS = ['notification.changed'];
-// A deleted announcement takes its notifications with it.
-const live = [...NOTIFICATIONS, 'announcement.deleted'];
+// A deleted announcement takes its notifications with it, and a decided request's are read.
+const live = [...NOTIFICATIONS, 'announcement.deleted', 'leave.reviewed'];
 
 export const useNotifications = (params) => usePagedList('/notifications', { params, live });
 

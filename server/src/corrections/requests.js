@@ -5,6 +5,7 @@ import { publishAttendance } from '../clock/notices.js';
 import { daysAround, placeOf } from '../clock/pairing.js';
 import { conflict, forbidden, orNotFound, ruleBroken } from '../http/errors.js';
 import { isMonthLocked } from '../monthLocks/guard.js';
+import { setGroupRead } from '../notifications/queries.js';
 import { requireInScope } from '../scope.js';
 import { requireUsableTime } from './actions.js';
 import * as requests from './requestQueries.js';
@@ -12,6 +13,8 @@ import { mayReview, reviewersOf } from './reviewers.js';
 import { correctEvent, requireEvent } from './service.js';
 
 const MOST_PENDING = 100;
+
+const noticeGroupOf = (id) => `correction ${id}`;
 
 /** A clock-out that would close the session left open the day before is a matter of that day. */
 function dateOfProposal(db, calendar, { id, userId, type, at }) {
@@ -59,6 +62,7 @@ export const requestCorrection = (context, actor, proposal) =>
       to: reviewersOf(db, actor),
       key: 'corrections:notices.requested',
       params: { name: actor.name, date },
+      groupKey: noticeGroupOf(id),
     });
     return { record: requests.findRequest(db, id), isNew: true };
   });
@@ -71,6 +75,7 @@ function close(db, actor, id, { status, reviewNote = null }) {
   if (!isAllowed) throw forbidden();
   if (request.status !== 'pending') throw conflict('corrections:errors.already_decided');
   requests.closeRequest(db, { id, status, reviewNote, reviewerId: isReview ? actor.id : null });
+  setGroupRead(db, noticeGroupOf(id));
   return requests.findRequest(db, id);
 }
 

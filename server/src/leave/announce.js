@@ -9,6 +9,9 @@ export const wordsFor = ({ type, start, end }) => ({
   ...(start === end && { context: 'day' }),
 });
 
+/** Names the reviewers' notices of a request. */
+export const noticeGroupOf = ({ id }) => `leave ${id}`;
+
 /** Tells the requester what `actor` did, or the reviewers if the actor is the requester. */
 export function announce(context, actor, request, { event, notice, dates }) {
   const { reviewers, viewers } = audienceOf(context.db, request);
@@ -25,7 +28,7 @@ export function announce(context, actor, request, { event, notice, dates }) {
         key: `leave:notices.${notice}`,
         params: { ...wordsFor({ ...request, ...dates }), name: actor.name },
         // A withdrawal takes the place of the request in the reviewers' lists.
-        groupKey: byRequester ? `leave ${request.id}` : null,
+        groupKey: byRequester ? noticeGroupOf(request) : null,
       },
     ],
   });

@@ -3,7 +3,8 @@ import { countDays } from '@punchline/rules/leave/balance';
 import { recordAudit } from '../audit/record.js';
 import { ApiError, conflict, forbidden, ruleBroken } from '../http/errors.js';
 import { keepingLockedMonths } from '../monthLocks/guard.js';
-import { announce, wordsFor } from './announce.js';
+import { setGroupRead } from '../notifications/queries.js';
+import { announce, noticeGroupOf, wordsFor } from './announce.js';
 import { handOver } from './handover.js';
 import { ledgerFor } from './ledger.js';
 import { readRequest } from './lists.js';
@@ -44,6 +45,7 @@ const close = ({ db, clock }, request, outcome) =>
 
 function decide(context, actor, request, status, reviewNote) {
   close(context, request, { status, reviewerId: actor.id, reviewNote });
+  setGroupRead(context.db, noticeGroupOf(request));
   announce(context, actor, request, { event: 'leave.reviewed', notice: status });
 }
 

@@ -42,3 +42,6 @@ export const setAllRead = (db, userId) =>
 
 export const removeNotificationGroup = (db, groupKey) =>
   sql(db, 'DELETE FROM notifications WHERE groupKey = ?').run(groupKey);
+
+export const setGroupRead = (db, groupKey) =>
+  sql(db, 'UPDATE notifications SET read = 1 WHERE groupKey = ?').run(groupKey);

@@ -26,6 +26,7 @@ test('an approved request makes a correction, once', async (t) => {
   const twice = [decide(admin, request, 'approve'), decide(admin, request, 'approve')];
   assert.deepEqual((await Promise.all(twice)).sort(), [200, 409]);
   assert.equal(await hours('01'), 8);
+  assert.equal((await admin.get('/notifications')).items[0].read, true);
   assert.deepEqual(
     (await day('01')).corrections.map(({ reason }) => reason),
     ['Phone was flat'],

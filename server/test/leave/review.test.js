@@ -29,6 +29,24 @@ test('V5: the team’s Supervisor or an Admin reviews, once', async (t) => {
   assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
 });
 
+test('a decided request is no longer unread for any of its reviewers', async (t) => {
+  const { employee, supervisor, admin } = await companyFor(t);
+  const unread = () =>
+    Promise.all(
+      [supervisor, admin, employee].map(
+        async (person) =>
+          (await person.get('/notifications')).items.filter(
+            ({ kind, read }) => kind === 'leave' && !read,
+          ).length,
+      ),
+    );
+  const request = await askForLeave(employee, '2027-03-10');
+  await askForLeave(employee, '2027-03-11');
+  assert.deepEqual(await unread(), [2, 2, 0]);
+  await act(supervisor, 'approve', request);
+  assert.deepEqual(await unread(), [1, 1, 1]);
+});
+
 test('V5: nobody approves their own leave', async (t) => {
   const { supervisor, admin } = await companyFor(t);
   for (const person of [supervisor, admin]) {

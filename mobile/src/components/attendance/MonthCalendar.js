@@ -16,13 +16,16 @@ import CalendarLegend from './CalendarLegend.js';
 import MonthStepper from './MonthStepper.js';
 import TotalsCard from './TotalsCard.js';
 
-const marksOf = (days, today, unsentDates) =>
-  Object.fromEntries(
-    days.map((day) => [
-      day.date,
-      { ...day, isToday: day.date === today, hasUnsentTap: unsentDates.includes(day.date) },
-    ]),
-  );
+function marksOf(month, phoneToday, unsentDates) {
+  // A month saved on the phone may be from an earlier day.
+  const today = month.today > phoneToday ? month.today : phoneToday;
+  const markOf = (day) => ({
+    ...day,
+    isToday: day.date === today,
+    hasUnsentTap: unsentDates.includes(day.date),
+  });
+  return Object.fromEntries(month.days.map((day) => [day.date, markOf(day)]));
+}
 
 /** A person's month with its totals. Without `userId` it is the signed-in person's. */
 export default function MonthCalendar({ userId, firstMonth }) {
@@ -49,7 +52,7 @@ export default function MonthCalendar({ userId, firstMonth }) {
           <>
             <MonthGrid
               month={month}
-              marks={marksOf(data.days, today, unsentDates)}
+              marks={marksOf(data, today, unsentDates)}
               dayComponent={CalendarDay}
               onPressDay={openDay}
             >

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useClockState } from '../../hooks/useClockState.js';
 import { useClockTap } from '../../hooks/useClockTap.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { capitalised } from '../../locales/format.js';
 import { useSession } from '../../store/SessionContext.js';
 import DayStatusChip from '../attendance/DayStatusChip.js';
 import HeroCard from '../ui/HeroCard.js';
@@ -32,7 +33,7 @@ export default function ClockCard() {
           <HeroCard>
             <Row spread wrap style={styles.top}>
               <Text variant="strong" color="onBrandMuted">
-                {format.day(today.date, 'long')}
+                {capitalised(format.day(today.date, 'long'))}
               </Text>
               {/* Someone who is about to clock in is not absent. */}
               {today.status !== 'absent' && <DayStatusChip status={today.status} />}

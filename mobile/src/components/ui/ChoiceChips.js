@@ -5,33 +5,21 @@ import Row from './Row.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
-/** A few `options`, `{ value, label, icon? }`. With `multiple`, the value is a list. */
-export default function ChoiceChips({
-  options,
-  value,
-  onChange,
-  multiple,
-  hideLabel,
-  label,
-  hint,
-  error,
-}) {
+/** A few `options`, `{ value, label, icon? }`. */
+export default function ChoiceChips({ options, value, onChange, hideLabel, label, hint, error }) {
   const styles = useStyles();
-  const chosen = multiple ? value : [value];
-  const toggled = (item) =>
-    chosen.includes(item) ? chosen.filter((other) => other !== item) : [...chosen, item];
   return (
     <FieldFrame label={!hideLabel && label} hint={hint} error={error}>
-      <Row wrap role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+      <Row wrap role="radiogroup" aria-label={label}>
         {options.map((option) => {
-          const isChosen = chosen.includes(option.value);
+          const isChosen = option.value === value;
           const color = isChosen ? 'onBrand' : 'muted';
           return (
             <Touchable
               key={String(option.value)}
-              role={multiple ? 'checkbox' : 'radio'}
+              role="radio"
               aria-checked={isChosen}
-              onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
+              onPress={() => onChange(option.value)}
               style={[styles.chip, isChosen && styles.chosen]}
             >
               {option.icon && <Icon name={option.icon} size={16} color={color} />}

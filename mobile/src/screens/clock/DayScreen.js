@@ -16,6 +16,7 @@ import Button from '../../components/ui/Button.js';
 import QueryState from '../../components/ui/QueryState.js';
 import Screen from '../../components/ui/Screen.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { capitalised } from '../../locales/format.js';
 import { useSession } from '../../store/SessionContext.js';
 
 const couldBeLeave = ({ isWorkday, leave, sessions, locked }) =>
@@ -35,7 +36,7 @@ export default function DayScreen({ route }) {
   const onCorrect = day?.hasBegun && !day.locked && (isAdmin || isOwn) ? setTarget : undefined;
   return (
     <Screen
-      title={isRealDate ? format.day(date, 'long') : t('common:tabs.Attendance')}
+      title={isRealDate ? capitalised(format.day(date, 'long')) : t('common:tabs.Attendance')}
       footer={
         onCorrect && (
           <Button
