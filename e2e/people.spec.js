@@ -47,9 +47,11 @@ test('A5: deactivating signs the person out and leads straight to reassigning th
   const lead = await employee.post('/leads', { name: 'Zoe Hart' });
   const statusId = await statusIdOf(admin, 'Won');
   const won = await employee.post('/leads', { name: 'Wyn Owen', statusId });
+  await employee.post('/clock-events', { type: 'in', clientId: 'tap', source: 'online' });
   const phone = await openApp(employee);
   const office = await openApp(admin, { path: `/people/${employee.id}` });
   await tap(office, 'Deactivate');
+  await expect(office.getByRole('alertdialog')).toContainText('They are clocked in.');
   await tap(office.getByRole('alertdialog'), 'Deactivate');
   await expect(button(phone, 'Sign in')).toBeVisible();
 

@@ -3,6 +3,7 @@ import { useUpdatePerson } from '../../api/people.js';
 import { useConfirm } from '../../store/ConfirmContext.js';
 import Button from '../ui/Button.js';
 import { showToast } from '../ui/toast.js';
+import ClockedInWarning from './ClockedInWarning.js';
 import { hasLeadsToReassign, useShowLeadsOf } from './useShowLeadsOf.js';
 
 export default function ActivationButton({ person }) {
@@ -24,6 +25,7 @@ export default function ActivationButton({ person }) {
     const question = {
       title: t('activation.question', { name }),
       message: t(openLeadCount > 0 ? 'activation.messageWithLeads' : 'activation.message'),
+      children: <ClockedInWarning userId={id} />,
       confirmLabel: t('activation.deactivate'),
     };
     if (!active || (await confirm(question))) update.mutate({ id, active: !active });

@@ -22,6 +22,9 @@ const useStyles = themedStyles(({ colors, radii }) => ({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
+    // In the dark, the circle is the colour of a hero card.
+    borderWidth: 1,
+    borderColor: colors.brandGlass,
     borderRadius: radii.pill,
     backgroundColor: colors.tones.primary.soft,
   },
