@@ -52,3 +52,16 @@ test('notifications are listed under the business’s days', async ({
   await expect(page.getByRole('main')).toContainText(/Today.*Party.*Uniforms.*Yesterday.*Parking/);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Today', 'Yesterday']);
 });
+
+test('a notice tells the time as the phone that reads it does', async ({
+  openApp,
+  company,
+  setTime,
+}) => {
+  await setTime('2027-03-06T13:05Z');
+  await company.employee.post('/clock-events', { type: 'in', clientId: 'tap', source: 'online' });
+  for (const [locale, time] of Object.entries({ 'en-GB': '13:05', 'en-US': '1:05 PM' })) {
+    const page = await openApp(company.supervisor, { path: '/notifications', locale });
+    await expect(text(page, `Eve Evans clocked in at ${time}.`)).toBeVisible();
+  }
+});

@@ -20,6 +20,8 @@ function formatter(kind, locale, options) {
 /** For a date that stands as a title: Spanish writes days and months in lower case. */
 export const capitalised = (text) => text.replace(/^./, (first) => first.toUpperCase());
 
+export const keepTimesWhole = (text) => text.replace(/(:\d\d) (?=[ap]\.?\s?m)/gi, '$1\u00a0');
+
 /** An `instant` is ISO text or milliseconds. Days, months and times of day are as in the API. */
 export function createFormat({ locale, uses24hourClock, organisation, t }) {
   const show = (text, options) =>
@@ -31,7 +33,9 @@ export function createFormat({ locale, uses24hourClock, organisation, t }) {
   const today = () => wall(Date.now()).date;
   const day = (date, style = 'medium') => show(date, DAY_STYLES[style]);
   const clock = (time) =>
-    show(`1970-01-01T${time}:00Z`, { hour: 'numeric', minute: '2-digit', hourCycle });
+    keepTimesWhole(
+      show(`1970-01-01T${time}:00Z`, { hour: 'numeric', minute: '2-digit', hourCycle }),
+    );
   const time = (instant) => clock(wall(instant).time);
   const isThisYear = (date) => date.slice(0, 4) === today().slice(0, 4);
 

@@ -1,16 +1,18 @@
 import { MANAGERS } from '@punchline/rules/schemas/people';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createClient } from '../api/client.js';
+import { useLanguage } from './LanguageContext.js';
 import { loadSession, saveSession } from './savedSession.js';
 import { useServices } from './ServicesContext.js';
 
+const CLOCK_TAGS = { true: '-u-hc-h23', false: '-u-hc-h12' };
 const SessionContext = createContext(null);
 
 export function SessionProvider({ builtInServerUrl, children }) {
   const services = useServices();
-  const { i18n } = useTranslation();
+  const { locale, uses24hourClock } = useLanguage();
+  const language = locale + (CLOCK_TAGS[uses24hourClock] ?? '');
   const [session, setSession] = useState(null);
   const { serverUrl, token } = session ?? {};
 
@@ -34,7 +36,7 @@ export function SessionProvider({ builtInServerUrl, children }) {
       setSession((current) => (current.token === token ? change(current) : current));
     const onSignedOut = () =>
       changeThisSession(({ user }) => ({ serverUrl, carriedOver: { email: user.email } }));
-    const api = createClient({ serverUrl, token, language: i18n.language, onSignedOut });
+    const api = createClient({ serverUrl, token, language, onSignedOut });
     return {
       api,
       chooseServer: (url) => setSession({ serverUrl: url }),
@@ -48,7 +50,7 @@ export function SessionProvider({ builtInServerUrl, children }) {
         setSession({ serverUrl, carriedOver: { invite } });
       },
     };
-  }, [serverUrl, token, i18n.language]);
+  }, [serverUrl, token, language]);
 
   const value = useMemo(
     () =>

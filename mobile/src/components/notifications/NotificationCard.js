@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useMarkNotification } from '../../api/notifications.js';
 import { themedStyles } from '../../constants/theme.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { keepTimesWhole } from '../../locales/format.js';
 import Card from '../ui/Card.js';
 import IconBadge from '../ui/IconBadge.js';
 import Stack from '../ui/Stack.js';
@@ -35,7 +36,7 @@ export default function NotificationCard({ notification }) {
         <IconBadge icon={icon} tone={read ? 'neutral' : tone} />
         <Stack grow>
           <Text variant={read ? 'body' : 'strong'} numberOfLines={5}>
-            {text}
+            {keepTimesWhole(text)}
           </Text>
           <Text variant="caption" color="muted">
             {format.time(at)}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
+import { capitalised } from '../../locales/format.js';
 import EmptyState from '../ui/EmptyState.js';
 import PagedList from '../ui/PagedList.js';
 import Section from '../ui/Section.js';
@@ -29,7 +30,7 @@ export default function NotificationList({ query }) {
       }
       renderItem={(item) =>
         item.day ? (
-          <Section title={format.nearDay(item.day)} />
+          <Section title={capitalised(format.nearDay(item.day))} />
         ) : (
           <NotificationCard notification={item} />
         )
