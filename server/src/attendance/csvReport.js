@@ -1,6 +1,6 @@
 import { narrowRows } from '@punchline/rules/attendance/reportRows';
 import { loadCalendar } from '../calendar/calendar.js';
-import { toSpreadsheet } from '../reports/spreadsheet.js';
+import { spreadsheetReport } from '../reports/spreadsheet.js';
 import { DAY_COLUMNS, createCells } from './sheet.js';
 import teamReport from './teamReport.js';
 
@@ -15,7 +15,7 @@ const FIGURES = [
   'unresolved',
 ];
 
-function read(db, query, now) {
+function sheetsOf(db, query, now) {
   const cells = createCells(loadCalendar(db, query.actor.orgId, now), query.language);
   const toCells = (row) => [
     row.name,
@@ -23,12 +23,11 @@ function read(db, query, now) {
     ...(query.date ? cells.day(row.status, row) : []),
     ...FIGURES.map((name) => row[name]),
   ];
-  return [
+  const rows = [
     cells.header(['name', 'staffNumber', ...(query.date ? DAY_COLUMNS : []), ...FIGURES]),
     ...narrowRows(teamReport.read(db, query, now).rows, query).map(toCells),
   ];
+  return [{ rows }];
 }
 
-const render = (rows) => toSpreadsheet('csv', [{ rows }]);
-
-export default { url: import.meta.url, read, render };
+export default spreadsheetReport(import.meta.url, sheetsOf);

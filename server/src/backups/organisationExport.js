@@ -1,19 +1,17 @@
 import { fromMilli } from '@punchline/rules/money';
 import { toIso } from '@punchline/rules/time';
 import { Zip, ZipDeflate } from 'fflate';
-import { toCsv } from '../reports/spreadsheet.js';
+import { csvParts } from '../reports/spreadsheet.js';
 import { ORGANISATION_TABLES } from './organisationTables.js';
 
 const INTERNAL_COLUMNS = ['seq', 'clientId'];
-const ROWS_AT_A_TIME = 2000;
 
 function describeColumn(name) {
   if (name === 'valueMilli') return { heading: 'value', show: fromMilli };
   return { heading: name, show: /^at$|At$/.test(name) ? toIso : (value) => value };
 }
 
-// A year of clock events is too much text to hold at once, so it is compressed as it is read.
-function writeTable(db, file, table, orgId) {
+function* rowsOf(db, table, orgId) {
   const { rows, secret = [] } = ORGANISATION_TABLES[table];
   const names = db
     .pragma(`table_info(${table})`)
@@ -24,17 +22,12 @@ function writeTable(db, file, table, orgId) {
     `SELECT ${names.map((name) => `"${name}"`)} FROM ${table} WHERE ${rows}`,
   );
 
-  file.push(Buffer.from(toCsv([columns.map(({ heading }) => heading)])));
-  const waiting = [];
-  const flush = (isLast) =>
-    file.push(Buffer.from(toCsv(waiting.splice(0), { bom: false })), isLast);
-  for (const row of select.raw().iterate({ orgId })) {
-    waiting.push(row.map((value, index) => columns[index].show(value)));
-    if (waiting.length === ROWS_AT_A_TIME) flush(false);
-  }
-  flush(true);
+  yield columns.map(({ heading }) => heading);
+  for (const row of select.raw().iterate({ orgId }))
+    yield row.map((value, index) => columns[index].show(value));
 }
 
+// A year of clock events is too much text to hold at once, so it is compressed as it is read.
 function read(db, { orgId }) {
   const parts = [];
   const zip = new Zip((error, part) => {
@@ -44,7 +37,8 @@ function read(db, { orgId }) {
   for (const table of Object.keys(ORGANISATION_TABLES)) {
     const file = new ZipDeflate(`${table}.csv`, { level: 1 });
     zip.add(file);
-    writeTable(db, file, table, orgId);
+    for (const part of csvParts(rowsOf(db, table, orgId))) file.push(part);
+    file.push(new Uint8Array(), true);
   }
   zip.end();
   return parts;

@@ -48,5 +48,7 @@ export function markKnownLeads(db, importer, rows) {
   const isKnown = ({ lead, searchText }) =>
     wasImportedAs(db, importer.orgId, { searchText, email: lead.email }, ownerIds) ||
     findSameLead(db, importer.orgId, lead, { ownerIds });
-  return rows.map((row) => (row.lead && isKnown(row) ? { ...row, ...ALREADY_A_LEAD } : row));
+  const mark = (row) => (row.lead && isKnown(row) ? { ...row, ...ALREADY_A_LEAD } : row);
+  // Outside a transaction, each lookup would take and release a file lock of its own.
+  return db.transaction(() => rows.map(mark))();
 }

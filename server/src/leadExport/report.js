@@ -3,7 +3,7 @@ import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
 import { toIso } from '@punchline/rules/time';
 import { translatorFor } from '../i18n.js';
 import { filteredLeads } from '../leads/list.js';
-import { toSpreadsheet } from '../reports/spreadsheet.js';
+import { spreadsheetReport } from '../reports/spreadsheet.js';
 import { peopleInScope } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';
 import { findUsers } from '../users/queries.js';
@@ -17,11 +17,12 @@ const byId = (records, valueOf) => new Map(records.map((record) => [record.id, v
 const keepApostrophe = (cell) => (/^'+[=+\-@＝＋－＠]/.test(cell) ? `'${cell}` : cell);
 
 /** How each column is filled. The importer knows every one of their headings. */
-function columnsFor({ statuses, people }, format, t) {
+function columnsFor(db, actor, format, t) {
+  const statuses = statusesOf(db, actor.orgId);
   const sources = new Map(LEAD_SOURCES.map((source) => [source, t(`leads:sources.${source}`)]));
   const statusNames = byId(statuses, (status) => status.name);
   const kinds = byId(statuses, (status) => t(`imports:kinds.${status.kind}`));
-  const owners = byId(people, (person) => person.name);
+  const owners = byId(findUsers(db, peopleInScope(db, actor)), (person) => person.name);
   const amount = (value) => (format === 'csv' && value !== null ? writeMoney(value) : value);
   return {
     name: (lead) => lead.name,
@@ -40,23 +41,19 @@ function columnsFor({ statuses, people }, format, t) {
   };
 }
 
-export default {
-  url: import.meta.url,
-  read: (db, { actor, filters }, now) => ({
-    leads: filteredLeads(db, actor, { ...filters, now }, STORED),
-    statuses: statusesOf(db, actor.orgId),
-    people: findUsers(db, peopleInScope(db, actor)),
-  }),
-  render(result, { format, language }) {
-    const t = translatorFor(language);
-    const columns = columnsFor(result, format, t);
-    const cells = Object.values(columns);
-    const written = format === 'csv' ? keepApostrophe : (cell) => cell;
-    // Oldest first, so that importing the file rebuilds the list in the same order.
-    const rows = [
-      Object.keys(columns).map((field) => t(`imports:fields.${field}`)),
-      ...result.leads.reverse().map((lead) => cells.map((cellOf) => written(cellOf(lead)))),
-    ];
-    return toSpreadsheet(format, [{ name: t('imports:sheetName'), rows }]);
-  },
-};
+// Leads come oldest first, so that importing the file rebuilds the list in the same order.
+function* rowsOf(db, { actor, filters, format }, now, t) {
+  const columns = columnsFor(db, actor, format, t);
+  const cells = Object.values(columns);
+  const written = format === 'csv' ? keepApostrophe : (cell) => cell;
+  yield Object.keys(columns).map((field) => t(`imports:fields.${field}`));
+  for (const lead of filteredLeads(db, actor, { ...filters, now }, STORED))
+    yield cells.map((cellOf) => written(cellOf(lead)));
+}
+
+function sheetsOf(db, query, now) {
+  const t = translatorFor(query.language);
+  return [{ name: t('imports:sheetName'), rows: rowsOf(db, query, now, t) }];
+}
+
+export default spreadsheetReport(import.meta.url, sheetsOf);

@@ -60,7 +60,10 @@ export const countsByLostReason = (db, slice) =>
      FROM ${leadsIn(slice, 'leadFiguresByReason')} AND lostReason IS NOT NULL GROUP BY lostReason`,
   ).all(valuesOf(slice));
 
-/** A person's leads created in the period, how many were contacted, and the median wait for it. */
+/**
+ * A person's leads created in the period, how many were contacted, and the median wait for it. An
+ * imported lead may have been contacted long before, so it is left out.
+ */
 export const firstContactsOf = (db, { id, orgId }, period) =>
   sql(
     db,
@@ -68,7 +71,7 @@ export const firstContactsOf = (db, { id, orgId }, period) =>
        round(median(max(0, firstContactAt - createdAt))) AS firstContactMs
      FROM leads INDEXED BY leadFiguresByOwner
      WHERE NOT deleted AND statusId IN (SELECT id FROM statuses WHERE orgId = @orgId)
-       AND ownerId = @id AND ${WITHIN_PERIOD.createdAt}`,
+       AND ownerId = @id AND ${WITHIN_PERIOD.createdAt} AND importId IS NULL`,
   ).get({ id, orgId, ...period });
 
 /** One that was already overdue when it was handed over is not held against its new owner. */

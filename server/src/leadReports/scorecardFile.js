@@ -1,6 +1,6 @@
 import { toHours } from '@punchline/rules/time';
 import { translatorFor } from '../i18n.js';
-import { toSpreadsheet } from '../reports/spreadsheet.js';
+import { spreadsheetReport } from '../reports/spreadsheet.js';
 import scorecard from './scorecard.js';
 
 const asIs = (value) => value;
@@ -28,12 +28,12 @@ const COLUMNS = Object.entries({
   followUpRate: asPercent,
 });
 
-function render({ rows }, { format, language }) {
-  const t = translatorFor(language);
+function sheetsOf(db, query, now) {
+  const t = translatorFor(query.language);
   const header = COLUMNS.map(([field]) => t(`leadReports:columns.${field}`));
   const cellsOf = (row) =>
     COLUMNS.map(([field, show]) => (row[field] === null ? null : show(row[field])));
-  return toSpreadsheet(format, [{ rows: [header, ...rows.map(cellsOf)] }]);
+  return [{ rows: [header, ...scorecard.read(db, query, now).rows.map(cellsOf)] }];
 }
 
-export default { url: import.meta.url, read: scorecard.read, render };
+export default spreadsheetReport(import.meta.url, sheetsOf);

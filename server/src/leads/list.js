@@ -33,11 +33,8 @@ export function listLeads({ db }, actor, { limit, cursor, ...filters }) {
   return { items: leadsAt(db, items), nextCursor };
 }
 
-/** The stored row of every lead in scope that matches, in the list's order. */
-export function filteredLeads(db, actor, filters, columns = 'leads.*') {
+/** Yields these `columns` of every lead in scope that matches, oldest first. */
+export function filteredLeads(db, actor, filters, columns) {
   const { from, where, order, values } = leadQuery(db, actor, filters);
-  return sql(
-    db,
-    `SELECT ${columns} FROM ${from} WHERE ${where} ORDER BY ${newestFirst(order)}`,
-  ).all(values);
+  return sql(db, `SELECT ${columns} FROM ${from} WHERE ${where} ORDER BY ${order}`).iterate(values);
 }

@@ -3,7 +3,7 @@ import { ApiError } from '../http/errors.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
 // Left alone, each worker's space for short-lived objects grows to 48 MB.
-const resourceLimits = { maxYoungGenerationSizeMb: 8 };
+const resourceLimits = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 1024 };
 
 /** A worker with a read-only connection. It starts with a job, and ends after `idleMs` without one. */
 export function createReportThread(databasePath, idleMs) {

@@ -4,6 +4,8 @@ import { ApiError } from '../http/errors.js';
 import { buildReport } from './buildReport.js';
 
 const db = new Database(workerData.databasePath, { readonly: true });
+// Every write empties a reader's page cache, so a large one would only take up memory.
+db.pragma('cache_size = -2000');
 
 parentPort.on('message', async ({ jobId, url, query, now }) => {
   try {

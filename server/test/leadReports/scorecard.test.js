@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { importFile } from '@punchline/dev/testing/imports.js';
 import { companyFor } from '@punchline/dev/testing/serverTest.js';
 import { statusIdsOf } from '@punchline/dev/testing/statuses.js';
 import { HOUR } from '@punchline/rules/time';
@@ -62,6 +63,15 @@ test("the scorecard sets a person's attendance beside their sales and follow-ups
     followUpsOnTime: 1,
     followUpRate: 1 / 3,
   });
+});
+
+test('imported leads are not counted as waiting for a first contact', async (t) => {
+  const company = await companyFor(t);
+  await workAWeek(company);
+  const file = 'Name,Status,Owner\nOld Client,Contacted,Eve Evans\nCold Lead,New,Eve Evans\n';
+  assert.equal((await importFile(company.admin, file)).created, 2);
+  const { newLeads, contacted } = (await company.supervisor.get(WEEK)).rows[0];
+  assert.deepEqual({ newLeads, contacted }, { newLeads: 4, contacted: 3 });
 });
 
 test('L6: nobody is marked down for follow-ups that were overdue when they took over', async (t) => {
