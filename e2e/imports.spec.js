@@ -59,7 +59,9 @@ test('an Admin checks a file, settles what is unclear, imports it and undoes it'
   await company.employee.post(`/leads/${lead.id}/activities`, { text: 'Booked a visit' });
   await tap(page, 'Undo this import');
   await tap(page, 'Undo');
-  await expect(page.getByText(/Leads removed: 1\./)).toBeVisible();
+  await expect(
+    text(page, '1 lead was deleted. 1 was left alone, as someone had worked on it.'),
+  ).toBeVisible();
   await tap(page, 'Go to leads');
   await expect(text(page, 'Chloé Baird')).toBeVisible();
   await expect(text(page, 'Una Pike')).toHaveCount(0);
@@ -84,6 +86,12 @@ test("a Supervisor's import reaches its owner as one notification, which opens t
   await tap(employee, 'Notifications, 1 unread');
   await tap(employee, /Sam Super imported 2 leads for you/);
   await expect(text(employee, 'Bo Yang')).toBeVisible();
+});
+
+test('a file in an old encoding is shown with a word to check', async ({ openApp, company }) => {
+  const page = await openApp(company.admin, { path: '/imports' });
+  await chooseFile(page, Buffer.from('Name\nAna Muñoz\n', 'latin1'));
+  await expect(text(page, /^Is “Muñoz” written correctly\?/)).toBeVisible();
 });
 
 test('an Employee exports the leads that match their search', async ({ openApp, company }) => {

@@ -24,6 +24,13 @@ export default function ImportResult({ record }) {
       : { done: removed, total: created };
   const openLeads = () => navigation.popTo('Tabs', { screen: 'Leads' });
 
+  function describeUndo() {
+    const deleted = t('undo.removed', { count: removed });
+    return removed < created
+      ? `${deleted} ${t('undo.kept', { count: created - removed })}`
+      : deleted;
+  }
+
   return (
     <Screen
       title={t('resultTitle')}
@@ -40,7 +47,7 @@ export default function ImportResult({ record }) {
         )}
       </ImportSummaryCard>
       {state === 'failed' && <Banner tone="danger" icon="alert-circle" message={t('failed')} />}
-      {state === 'undone' && <Banner message={t('undone', { removed, kept: created - removed })} />}
+      {state === 'undone' && <Banner message={describeUndo()} />}
       {!isBusy && duplicates + invalid > 0 && (
         <Button
           variant="soft"
