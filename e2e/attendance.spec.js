@@ -121,6 +121,22 @@ test('a Supervisor goes from Home to who is late, a month, its CSV and one calen
   await expect(page.getByRole('radio', { name: 'Day' })).toBeChecked();
 });
 
+test('a tile’s filter lasts through a person’s calendar, and ends with the tab', async ({
+  openApp,
+  company,
+  server,
+}) => {
+  await workAt(server.clock, company.employee, '2027-03-01T09:20Z');
+  const page = await openApp(company.supervisor);
+  await tap(page, 'Late: 1');
+  await group(page, 'Eve Evans').click();
+  await tap(page, 'Back');
+  await expect(button(page, 'Show everyone')).toBeVisible();
+  await openTab(page, 'Home');
+  await openTab(page, 'Reports');
+  await expect(group(page, 'Sam Super')).toBeVisible();
+});
+
 test('with no signal, yesterday’s counts are not shown as today’s', async ({
   openApp,
   company,

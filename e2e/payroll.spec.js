@@ -122,14 +122,22 @@ test('reopening a month needs a reason, which the audit log shows', async ({
   await expect(text(page, /grace/i)).toBeHidden();
 });
 
-test('an export that takes in today warns of those still clocked in', async ({
+test('an export that takes in today warns of hours that it leaves out', async ({
   openApp,
   company,
   server,
+  setTime,
 }) => {
   await workAt(server.clock, company.employee, '2027-03-01T09:00Z');
   const page = await openApp(company.admin, { path: '/payroll-export' });
   await expect(text(page, /^1 person is still clocked in/)).toBeVisible();
+
+  await setTime('2027-03-02T09:00:00Z');
+  await page.reload();
+  await expect(text(page, /^1 day is unresolved/)).toBeVisible();
+  await expect(text(page, /still clocked in/)).toBeHidden();
+  await tap(page, 'Corrections');
+  await expect(button(page, 'Add clock-out')).toBeVisible();
 });
 
 test('a new business starts on its first month, and has nobody to pay before it', async ({

@@ -19,6 +19,7 @@ export default function DaySummaryCard({ day }) {
   const format = useFormat();
   const now = useNow() + (useClock().data?.skew ?? 0);
   const ifAny = (milliseconds) => (milliseconds ? format.duration(milliseconds) : null);
+  const isOff = !day.isWorkday || day.leave === 1;
   const leaveTaken = Object.entries(day.leaveByType).filter(([, portion]) => portion > 0);
   return (
     <Card>
@@ -26,21 +27,27 @@ export default function DaySummaryCard({ day }) {
         <Avatar name={day.name} />
         <Stack grow>
           <Text variant="strong">{day.name}</Text>
-          <Row spread wrap gap="xs">
-            <Text variant="caption" color="muted">
-              {describeShift(day, { t, format })}
-            </Text>
-            <DayStatusChip status={day.status} />
-          </Row>
+          <Text variant="caption" color="muted">
+            {describeShift(day, { t, format })}
+          </Text>
         </Stack>
       </Row>
-      {day.sessions.length > 0 && (
-        <Stack accessible>
-          <Text variant="label" color="muted">
-            {t(day.clockedIn ? 'day.workedSoFar' : 'day.worked')}
-          </Text>
-          <Text variant="figure">{format.duration(day.workedMs + runningFor(day, now))}</Text>
-        </Stack>
+      {(day.hasBegun || day.status) && (
+        <Row spread>
+          {day.sessions.length > 0 ? (
+            <Stack accessible grow>
+              <Text variant="label" color="muted">
+                {t(day.clockedIn ? 'day.workedSoFar' : 'day.worked')}
+              </Text>
+              <Text variant="figure">{format.duration(day.workedMs + runningFor(day, now))}</Text>
+            </Stack>
+          ) : (
+            <Stack grow>
+              <Text color="muted">{t(isOff ? 'day.noneNeeded' : 'day.noSessions')}</Text>
+            </Stack>
+          )}
+          <DayStatusChip status={day.status} />
+        </Row>
       )}
       {leaveTaken.map(([type, portion]) => (
         <DetailRow

@@ -1,3 +1,4 @@
+import { monthOf } from '@punchline/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePayroll } from '../../api/payroll.js';
@@ -16,7 +17,15 @@ export default function PayrollPreview({ range }) {
   const navigation = useNavigation();
   const today = format.today();
   const payroll = usePayroll(range);
-  const lockMonth = { label: t('close.title'), onPress: () => navigation.navigate('MonthClose') };
+  const month = monthOf(range.to);
+  const settle = {
+    label: t('corrections:title'),
+    onPress: () => navigation.navigate('Corrections'),
+  };
+  const lockMonth = {
+    label: t('close.title'),
+    onPress: () => navigation.navigate('MonthClose', { month }),
+  };
   return (
     <Section title={format.range(range.from, range.to)}>
       <QueryState query={payroll} rows={2}>
@@ -25,13 +34,21 @@ export default function PayrollPreview({ range }) {
             <NobodyToPay />
           ) : (
             <>
-              <TotalsCard totals={totals} people={rows.length} />
+              {totals.unresolved > 0 && (
+                <Banner
+                  tone="danger"
+                  icon="alert-circle"
+                  message={t('export.unresolved', { count: totals.unresolved })}
+                  action={settle}
+                />
+              )}
               {range.from <= today && today <= range.to && <StillInBanner />}
+              <TotalsCard totals={totals} people={rows.length} />
               <Banner
                 tone={locked ? 'success' : 'warning'}
                 icon={locked ? 'lock-closed' : 'lock-open'}
                 message={t(locked ? 'export.final' : 'export.mayChange')}
-                action={!locked && range.to < today && lockMonth}
+                action={!locked && month < monthOf(today) && lockMonth}
               />
             </>
           )

@@ -16,10 +16,10 @@ import Screen from '../../components/ui/Screen.js';
 import Section from '../../components/ui/Section.js';
 import { useFormat } from '../../hooks/useFormat.js';
 
-export default function MonthCloseScreen({ navigation }) {
+export default function MonthCloseScreen({ navigation, route }) {
   const { t } = useTranslation('payroll');
   const thisMonth = monthOf(useFormat().today());
-  const [month, setMonth] = useState(useMonthToPay());
+  const [month, setMonth] = useState(useMonthToPay(route.params));
   const [reopening, setReopening] = useState(false);
   const review = useMonthClose(month);
 

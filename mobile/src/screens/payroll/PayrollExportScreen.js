@@ -1,9 +1,4 @@
-import {
-  EXPORT_FORMATS,
-  EXPORT_LAYOUTS,
-  monthQuery,
-  payrollQuery,
-} from '@punchline/rules/schemas/payroll';
+import { EXPORT_FORMATS, EXPORT_LAYOUTS, payrollQuery } from '@punchline/rules/schemas/payroll';
 import { monthRange } from '@punchline/rules/time';
 import { validate } from '@punchline/rules/validate';
 import { useState } from 'react';
@@ -26,8 +21,7 @@ function rangeOf(month, today) {
 export default function PayrollExportScreen({ route }) {
   const { t } = useTranslation('payroll');
   const today = useFormat().today();
-  const monthToPay = useMonthToPay();
-  const month = monthQuery.safeParse(route.params).data?.month ?? monthToPay;
+  const month = useMonthToPay(route.params);
   const [range, setRange] = useState(() => rangeOf(month, today));
   const [format, setFormat] = useState('xlsx');
   const [layout, setLayout] = useState('summary');

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import LeadReport from '../../components/leadReports/LeadReport.js';
 import AttendanceReport from '../../components/reports/AttendanceReport.js';
@@ -7,6 +8,17 @@ import SegmentedTabs from '../../components/ui/SegmentedTabs.js';
 export default function ReportsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const showsLeads = route.params?.section === 'leads';
+
+  // A tile's filter outlasts a look at someone's calendar, but not a visit to another tab.
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        const { routes, index } = navigation.getState();
+        if (routes[index].key !== route.key) navigation.setParams({ only: undefined });
+      }),
+    [navigation, route.key],
+  );
+
   const sections = (
     <SegmentedTabs
       options={[
