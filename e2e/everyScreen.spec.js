@@ -1,29 +1,50 @@
 import { accessibilityFaults } from './support/accessibility.js';
 import { button } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { SIGNED_OUT_LINKS, sampleWithLinks, waitUntilLoaded } from './support/screens.js';
+import {
+  SIGNED_OUT_LINKS,
+  tourOfNewBusiness,
+  tourOfSample,
+  waitUntilLoaded,
+} from './support/screens.js';
 
+const SMALL_PHONE = { width: 320, height: 568 };
 const LOOKS = {
-  'light, in English, on a large phone': { locale: 'en-GB', viewport: { width: 430, height: 932 } },
-  'dark, in Spanish, on a small phone': {
+  'an Admin, dark, in Spanish, on a small phone': {
+    tour: (server) => tourOfSample(server, 'admin'),
     locale: 'es-ES',
     colorScheme: 'dark',
-    viewport: { width: 320, height: 568 },
+    viewport: SMALL_PHONE,
   },
-  'light, in Hindi, on a tablet': { locale: 'hi-IN', viewport: { width: 820, height: 1180 } },
+  'a Supervisor, light, in English, on a large phone': {
+    tour: (server) => tourOfSample(server, 'supervisor'),
+    locale: 'en-GB',
+    viewport: { width: 430, height: 932 },
+  },
+  'an Employee, dark, in Hindi, on a small phone': {
+    tour: (server) => tourOfSample(server, 'employee'),
+    locale: 'hi-IN',
+    colorScheme: 'dark',
+    viewport: SMALL_PHONE,
+  },
+  'a new business, light, in Hindi, on a tablet': {
+    tour: tourOfNewBusiness,
+    locale: 'hi-IN',
+    viewport: { width: 820, height: 1180 },
+  },
 };
 const UNFINISHED_TEXT = /undefined|NaN|\{\{|\d{4}-\d\d-\d\d|^[a-z]\w*[.:][a-z]\w*$/m;
 
 test.slow();
 
-for (const [look, options] of Object.entries(LOOKS)) {
+for (const [look, { tour, ...options }] of Object.entries(LOOKS)) {
   test(`every screen is accessible and fully worded: ${look}`, async ({ server, openApp }) => {
-    const { admin, links } = await sampleWithLinks(server);
-    for (const [person, theirLinks] of [
+    const { person, links } = await tour(server);
+    for (const [visitor, theirLinks] of [
       [null, SIGNED_OUT_LINKS],
-      [admin, links],
+      [person, links],
     ]) {
-      const page = await openApp(person, options);
+      const page = await openApp(visitor, options);
       page.on('console', (message) =>
         expect.soft(message.type(), `${page.url()} ${message.text()}`).not.toBe('error'),
       );
@@ -41,7 +62,7 @@ test('every screen that reads shows loading, then a retry that recovers', async 
   server,
   openApp,
 }) => {
-  const { admin, links } = await sampleWithLinks(server);
+  const { person: admin, links } = await tourOfSample(server, 'admin');
   const needingNoServer = [];
   for (const path of links) {
     let letCallsFail;
