@@ -1,4 +1,5 @@
 import { foundCompany } from '@punchline/dev/testing/company.js';
+import { accessibilityFaults } from './support/accessibility.js';
 import { button, choose, fillIn, openFromMore, openTab, tap, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { statusIdOf } from './support/leads.js';
@@ -21,6 +22,7 @@ test('A5, A7: an Admin promotes someone and gives them a team, and their open ap
   await tap(office, 'Edit');
   await office.getByRole('radio', { name: 'Supervisor' }).click();
   await fillIn(office, { Name: 'Eve Evans-Ito', 'Staff number': 'HB-7' });
+  expect(await accessibilityFaults(office)).toEqual([]);
   await admin.patch(`/users/${employee.id}`, { expectedToClockIn: false });
   await tap(office, 'Save');
   await expect(text(office, 'HB-7')).toBeVisible();
@@ -52,6 +54,7 @@ test('A5: deactivating signs the person out and leads straight to reassigning th
   const office = await openApp(admin, { path: `/people/${employee.id}` });
   await tap(office, 'Deactivate');
   await expect(office.getByRole('alertdialog')).toContainText('They are clocked in.');
+  expect(await accessibilityFaults(office)).toEqual([]);
   await tap(office.getByRole('alertdialog'), 'Deactivate');
   await expect(button(phone, 'Sign in')).toBeVisible();
 

@@ -1,29 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTeam } from '../../api/people.js';
-import { useConfirm } from '../../store/ConfirmContext.js';
-import Button from '../ui/Button.js';
+import DeleteButton from '../ui/DeleteButton.js';
 
 export default function DeleteTeamButton({ team }) {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const deletion = useDeleteTeam({ onSuccess: () => navigation.goBack() });
-
-  async function deleteIfSure() {
-    const title = t('teams.deleteQuestion', { team: team.name });
-    if (await confirm({ title, confirmLabel: t('common:actions.delete') }))
-      deletion.mutate(team.id);
-  }
-
+  const deletion = useDeleteTeam({
+    onSuccess: () => navigation.isFocused() && navigation.goBack(),
+  });
   return (
-    <Button
-      variant="plain"
-      tone="danger"
-      icon="trash-outline"
+    <DeleteButton
       label={t('teams.delete')}
+      title={t('teams.deleteQuestion', { team: team.name })}
       busy={deletion.isPending}
-      onPress={deleteIfSure}
+      onDelete={() => deletion.mutate(team.id)}
     />
   );
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useServerOptions } from '../../api/accounts.js';
 import { useInvite, useRevokeInvite } from '../../api/invites.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useConfirm } from '../../store/ConfirmContext.js';
 import { useServices } from '../../store/ServicesContext.js';
 import { useSession } from '../../store/SessionContext.js';
 import Button from '../ui/Button.js';
+import DeleteButton from '../ui/DeleteButton.js';
 import HeroCard from '../ui/HeroCard.js';
 import Sheet from '../ui/Sheet.js';
 import Stack from '../ui/Stack.js';
@@ -19,7 +19,6 @@ import InviteMailSheet from './InviteMailSheet.js';
 export default function InviteSheet({ invite, onClose }) {
   const { t } = useTranslation('people');
   const format = useFormat();
-  const confirm = useConfirm();
   const { shareText } = useServices();
   const { organisation, serverUrl } = useSession();
   const canMail = useServerOptions().data?.mailsInvites;
@@ -37,15 +36,6 @@ export default function InviteSheet({ invite, onClose }) {
 
   const share = () =>
     shareText(t('invite.message', { organisation: organisation.name, link, code }));
-
-  async function revokeIfSure() {
-    const question = {
-      title: t('invite.revokeQuestion'),
-      message: t('invite.revokeMessage'),
-      confirmLabel: t('invite.revoke'),
-    };
-    if (await confirm(question)) revoke.mutate(invite.id);
-  }
 
   return (
     <Sheet
@@ -73,12 +63,13 @@ export default function InviteSheet({ invite, onClose }) {
             onPress={() => setMailing(true)}
           />
         )}
-        <Button
-          variant="plain"
-          tone="danger"
+        <DeleteButton
           label={t('invite.revoke')}
           busy={revoke.isPending}
-          onPress={revokeIfSure}
+          title={t('invite.revokeQuestion')}
+          message={t('invite.revokeMessage')}
+          confirmLabel={t('invite.revoke')}
+          onDelete={() => revoke.mutate(invite.id)}
         />
       </Stack>
       {mailing && (
