@@ -31,8 +31,8 @@ export function createLiveHub() {
       }
     },
 
-    /** Closes those of a person's sockets whose session `hasEnded(tokenHash)`. */
-    disconnect(userId, hasEnded) {
+    /** Closes a person's sockets, or those whose session `hasEnded(tokenHash)`. */
+    disconnect(userId, hasEnded = () => true) {
       for (const { socket, tokenHash } of connectionsOf(userId)) {
         if (hasEnded(tokenHash)) socket.close(SIGNED_OUT);
       }
