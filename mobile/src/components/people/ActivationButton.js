@@ -3,13 +3,15 @@ import { useUpdatePerson } from '../../api/people.js';
 import { useConfirm } from '../../store/ConfirmContext.js';
 import Button from '../ui/Button.js';
 import { showToast } from '../ui/toast.js';
-import ClockedInWarning from './ClockedInWarning.js';
+import ClockedInWarning, { useWhoIsIn } from './ClockedInWarning.js';
 import { hasLeadsToReassign, useShowLeadsOf } from './useShowLeadsOf.js';
 
 export default function ActivationButton({ person }) {
   const { t } = useTranslation('people');
   const confirm = useConfirm();
   const showLeadsOf = useShowLeadsOf();
+  // Read ahead, so that the warning does not move the dialog's buttons under a thumb.
+  useWhoIsIn();
   const { id, name, active, openLeadCount } = person;
   const update = useUpdatePerson({
     onSuccess(saved) {
