@@ -118,3 +118,20 @@ test('web addresses in an announcement open, and the rest stays text', async ({
   await page.getByRole('link').first().click();
   await expect(await opened).toHaveURL(prices);
 });
+
+test('an edit after a failed save withdraws Retry, which would lose it', async ({
+  openApp,
+  company,
+  server,
+}) => {
+  const page = await openApp(company.admin, { path: '/announcement-form' });
+  await fillIn(page, { Title: 'Stocktake', Message: 'We close at three.' });
+  server.faults.add({ method: 'POST', path: '/announcements', fail: 'request', times: 1 });
+  await tap(page, 'Post');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await fillIn(page, { Message: 'We close at four.' });
+  // Sooner than the toast would go by itself.
+  await expect(button(page, 'Retry')).toHaveCount(0, { timeout: 5000 });
+  await tap(page, 'Post');
+  await expect(button(page, /^Stocktake We close at four/)).toBeVisible();
+});

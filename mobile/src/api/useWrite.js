@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hideToast, showToast } from '../components/ui/toast.js';
 import { useSession } from '../store/SessionContext.js';
@@ -41,5 +42,15 @@ export function useWrite({ request, changes = [], form, onSuccess, onRefused, ot
       }
     },
   });
+
+  // Retry sends the form as it was, so after an edit it would throw that edit away.
+  useEffect(() => {
+    if (!write.isError) return;
+    return form?.subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && hideToast(),
+    });
+  }, [form, write.isError]);
+
   return write;
 }
