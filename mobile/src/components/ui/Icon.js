@@ -1,5 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import glyphs from '../../../assets/icons/glyphs.json';
+import font from '../../../assets/icons/ionicons.ttf';
 import { useTheme } from '../../constants/theme.js';
+
+// Only the icons that the app names. `npm run build:icons` adds a new one.
+const Ionicons = createIconSet(glyphs, 'ionicons', font);
 
 /** Decoration only: whatever holds it carries the label. `color` is a tone, a theme colour or a value. */
 export default function Icon({ name, size = 20, color = 'muted', style }) {
