@@ -2,7 +2,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { projectPath } from '@punchline/dev/expo.js';
 import { fillSampleCompany } from '@punchline/dev/sample/company.js';
 import { foundCompany } from '@punchline/dev/testing/company.js';
-import { ADMINS, MANAGERS, ROLES } from '@punchline/rules/schemas/people';
+import { ADMINS, MANAGERS, ROLES } from '@punchline/rules/roles';
 import { expect } from './fixtures.js';
 
 const MID_MORNING = '2027-03-17T11:00:00Z';

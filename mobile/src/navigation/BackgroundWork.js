@@ -1,7 +1,7 @@
-import { useProfileSync } from '../api/accounts.js';
 import { useOwnLeads } from '../api/leads.js';
 import { useStatuses } from '../api/statuses.js';
 import { useLiveUpdates } from '../api/useLiveUpdates.js';
+import { useProfileSync } from '../api/useProfileSync.js';
 import { useReminderAlerts } from '../hooks/useReminderAlerts.js';
 import { useShiftEndAlert } from '../hooks/useShiftEndAlert.js';
 

@@ -1,4 +1,4 @@
-import { MANAGERS } from '@punchline/rules/schemas/people';
+import { MANAGERS } from '@punchline/rules/roles';
 import AttendanceScreen from '../screens/attendance/AttendanceScreen.js';
 import HomeScreen from '../screens/home/HomeScreen.js';
 import LeadsScreen from '../screens/leads/LeadsScreen.js';

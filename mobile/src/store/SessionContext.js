@@ -1,4 +1,4 @@
-import { MANAGERS } from '@punchline/rules/schemas/people';
+import { MANAGERS } from '@punchline/rules/roles';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { createClient } from '../api/client.js';

@@ -1,10 +1,7 @@
 import { z } from 'zod';
+import { ROLES } from '../roles.js';
 import { accountEmail } from './accounts.js';
 import { clientId, date, id, name, optional, page, text } from './fields.js';
-
-export const ROLES = ['employee', 'supervisor', 'admin'];
-export const ADMINS = ['admin'];
-export const MANAGERS = ['admin', 'supervisor'];
 
 const role = z.enum(ROLES);
 const scheduleChange = { scheduleId: optional(id), effectiveFrom: date };

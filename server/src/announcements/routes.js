@@ -1,6 +1,6 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { announcementSchema } from '@punchline/rules/schemas/announcements';
 import { pageQuery } from '@punchline/rules/schemas/fields';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { createdOnce } from '../http/replies.js';
 import {
   deleteAnnouncement,

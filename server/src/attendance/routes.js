@@ -1,5 +1,5 @@
+import { MANAGERS } from '@punchline/rules/roles';
 import { attendanceReportQuery, calendarQuery } from '@punchline/rules/schemas/attendance';
-import { MANAGERS } from '@punchline/rules/schemas/people';
 import { download } from '../http/replies.js';
 import csvReport from './csvReport.js';
 import { readMonth, toReportQuery } from './service.js';

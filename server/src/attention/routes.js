@@ -1,5 +1,5 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { attentionSettingsSchema } from '@punchline/rules/schemas/attention';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import attentionCounts from './countsReport.js';
 import { changeQuietDays } from './service.js';
 

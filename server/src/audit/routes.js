@@ -1,5 +1,5 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { auditQuery } from '@punchline/rules/schemas/audit';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { listEntries } from './service.js';
 
 export const auditRoutes = [

@@ -1,4 +1,4 @@
-import { ADMINS } from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
 import { download } from '../http/replies.js';
 import organisationExport from './organisationExport.js';
 import { readBackupStatus } from './service.js';

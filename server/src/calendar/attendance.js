@@ -1,9 +1,9 @@
 import { buildDays } from '@punchline/rules/attendance/days';
 import { addDays, daysBetween } from '@punchline/rules/time';
 import { eventsBetween } from '../clock/queries.js';
+import { groupRows } from '../db/groupRows.js';
 import { approvedLeaveBetween } from '../leave/approved.js';
 import { bareEventsBetween } from './queries.js';
-import { groupRows } from './timelines.js';
 
 /** A person's attendance on a run of calendar days. The first and last only give context. */
 export function attendanceOn(db, calendarDays, options) {

@@ -1,5 +1,5 @@
+import { groupRows } from '../db/groupRows.js';
 import { sql } from '../db/sql.js';
-import { groupRows } from './timelines.js';
 
 const LISTED = 'IN (SELECT value FROM json_each(?))';
 

@@ -10,13 +10,3 @@ export const valuesFrom = (timeline = [], date, otherwise) => [
   valueOn(timeline, date, otherwise),
   ...timeline.filter(({ fromDate }) => fromDate > date).map(({ value }) => value),
 ];
-
-export function groupRows(rows, column) {
-  const groups = new Map();
-  for (const row of rows) {
-    const group = groups.get(row[column]);
-    if (group) group.push(row);
-    else groups.set(row[column], [row]);
-  }
-  return groups;
-}

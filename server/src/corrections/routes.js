@@ -1,3 +1,4 @@
+import { ADMINS, MANAGERS } from '@punchline/rules/roles';
 import {
   approvalSchema,
   correctionRequestSchema,
@@ -6,7 +7,6 @@ import {
   rejectionSchema,
 } from '@punchline/rules/schemas/corrections';
 import { pageQuery } from '@punchline/rules/schemas/fields';
-import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
 import { createdOnce } from '../http/replies.js';
 import { countWaiting, listRequests, listUnresolved } from './lists.js';
 import { approveRequest, cancelRequest, rejectRequest, requestCorrection } from './requests.js';

@@ -1,3 +1,4 @@
+import { ADMINS } from '@punchline/rules/roles';
 import {
   holidayBatchSchema,
   holidayChangeSchema,
@@ -5,7 +6,6 @@ import {
   holidaySchema,
   holidaySuggestionQuery,
 } from '@punchline/rules/schemas/holidays';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { pageOfAll } from '../http/paging.js';
 import { createdOnce } from '../http/replies.js';
 import {

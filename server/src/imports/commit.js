@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { MANAGERS } from '@punchline/rules/schemas/people';
+import { MANAGERS } from '@punchline/rules/roles';
+import { pause } from '../db/pacing.js';
 import { announce } from '../leads/notices.js';
 import { storeLeads } from '../leads/store.js';
 import { isInScope } from '../scope.js';
@@ -7,7 +8,6 @@ import { statusesOf } from '../statuses/queries.js';
 import { findUser, findUsers } from '../users/queries.js';
 import { importedByOwner } from './leadQueries.js';
 import { announceImport, ownerNotices } from './notices.js';
-import { pause } from './pacing.js';
 import {
   addToCounts,
   findDraft,

@@ -1,9 +1,9 @@
 // An import from its upload to its commit.
 import { randomUUID } from 'node:crypto';
+import { createQueue } from '../db/pacing.js';
 import { conflict, notFound, ruleBroken } from '../http/errors.js';
 import { requireOwner, requireStatus } from '../leads/access.js';
 import { announceImport } from './notices.js';
-import { createQueue } from './pacing.js';
 import { buildPreview } from './preview.js';
 import {
   findDraft,

@@ -1,6 +1,6 @@
 import { DAY } from '@punchline/rules/time';
+import { createQueue } from '../db/pacing.js';
 import { storeRemainingRows } from './commit.js';
-import { createQueue } from './pacing.js';
 import { abandonedPreviews, removeDraft, removeImport, unfinishedImports } from './queries.js';
 import { sweepFiles } from './storedFile.js';
 import { removeUntouchedLeads } from './undo.js';

@@ -1,3 +1,4 @@
+import { ADMINS, MANAGERS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
 import {
   IMPORT_LIMITS,
@@ -5,7 +6,6 @@ import {
   mappingSchema,
   uploadQuery,
 } from '@punchline/rules/schemas/imports';
-import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
 import express from 'express';
 import { conflict } from '../http/errors.js';
 import { created, download } from '../http/replies.js';

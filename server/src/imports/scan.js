@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { pause } from '../db/pacing.js';
 import { ApiError } from '../http/errors.js';
 import { findSameLead } from '../leads/duplicates.js';
 import { findOrganisation } from '../organisation/queries.js';
@@ -7,7 +8,6 @@ import { statusesOf } from '../statuses/queries.js';
 import { findUsers } from '../users/queries.js';
 import { tooLarge } from './file/limits.js';
 import { wasImportedAs } from './leadQueries.js';
-import { pause } from './pacing.js';
 import { withReaderThread } from './readerThread.js';
 
 const ALREADY_A_LEAD = { verdict: 'duplicate', causes: [{ key: 'imports:causes.known' }] };

@@ -1,5 +1,5 @@
+import { pause } from '../db/pacing.js';
 import { sql } from '../db/sql.js';
-import { pause } from './pacing.js';
 
 const PART_BYTES = 256 * 1024;
 

@@ -1,3 +1,4 @@
+import { pause } from '../db/pacing.js';
 import { announce } from '../leads/notices.js';
 import { removeLeads } from '../leads/store.js';
 import { publish } from '../notifications/publish.js';
@@ -5,7 +6,6 @@ import { removeNotificationGroup } from '../notifications/queries.js';
 import { findUser } from '../users/queries.js';
 import { importedByOwner, importedLeadsAfter } from './leadQueries.js';
 import { announceImport, noticeGroupOf } from './notices.js';
-import { pause } from './pacing.js';
 import { addToCounts, findImport, setState } from './queries.js';
 
 // Deleting from the search index is slow, and nobody is waiting on an undo.

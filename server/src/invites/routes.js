@@ -1,9 +1,5 @@
-import {
-  ADMINS,
-  inviteMailSchema,
-  inviteQuery,
-  inviteSchema,
-} from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
+import { inviteMailSchema, inviteQuery, inviteSchema } from '@punchline/rules/schemas/people';
 import { createdOnce } from '../http/replies.js';
 import { showJoinPage } from './joinPage.js';
 import { mailInvite } from './mail.js';

@@ -1,6 +1,6 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
 import { leadFormChangeSchema, leadFormSchema } from '@punchline/rules/schemas/leadForms';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { pageOfAll } from '../http/paging.js';
 import { createdOnce } from '../http/replies.js';
 import { addForm, changeForm, listForms, readForm, removeForm } from './service.js';

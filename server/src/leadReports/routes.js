@@ -1,5 +1,5 @@
+import { MANAGERS } from '@punchline/rules/roles';
 import { leadReportQuery, scorecardQuery } from '@punchline/rules/schemas/leadReports';
-import { MANAGERS } from '@punchline/rules/schemas/people';
 import { download } from '../http/replies.js';
 import { requireInScope } from '../scope.js';
 import leadReport from './leadReport.js';

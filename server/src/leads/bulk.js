@@ -1,5 +1,5 @@
+import { createQueue, pause } from '../db/pacing.js';
 import { ruleBroken } from '../http/errors.js';
-import { createQueue, pause } from '../imports/pacing.js';
 import { peopleInScope } from '../scope.js';
 import { requireOwner, requireReasonToFit, requireStatus } from './access.js';
 import matchingLeads from './matchingReport.js';

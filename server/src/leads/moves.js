@@ -1,5 +1,5 @@
 // A change of status or owner, the same for one lead as for thousands.
-import { groupRows } from '../calendar/timelines.js';
+import { groupRows } from '../db/groupRows.js';
 import { moveReminders } from '../reminders/handover.js';
 import { statusesOf } from '../statuses/queries.js';
 import { findUser } from '../users/queries.js';

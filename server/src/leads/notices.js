@@ -1,4 +1,4 @@
-import { groupRows } from '../calendar/timelines.js';
+import { groupRows } from '../db/groupRows.js';
 import { publish } from '../notifications/publish.js';
 import { viewersOf } from '../scope.js';
 

@@ -1,3 +1,4 @@
+import { ADMINS, MANAGERS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
 import {
   adjustmentSchema,
@@ -12,7 +13,6 @@ import {
   rejectionSchema,
   revocationSchema,
 } from '@punchline/rules/schemas/leave';
-import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
 import { createdOnce } from '../http/replies.js';
 import { adjustBalance, readBalance, setAllowance } from './allowances.js';
 import { listApprovals } from './approvalsReport.js';

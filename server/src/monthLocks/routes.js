@@ -1,6 +1,6 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
 import { lockSchema, monthQuery, reopenSchema } from '@punchline/rules/schemas/payroll';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { createdOnce } from '../http/replies.js';
 import closeReport from './closeReport.js';
 import { listLocks, lockMonth, readLock, reopenMonth } from './service.js';

@@ -1,5 +1,5 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { organisationChangeSchema } from '@punchline/rules/schemas/organisation';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { previewable } from '../calendar/preview.js';
 import { listRegions } from './regions.js';
 import { readOrganisation, updateOrganisation } from './service.js';

@@ -1,5 +1,5 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { payrollQuery } from '@punchline/rules/schemas/payroll';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { download } from '../http/replies.js';
 import fileReport from './fileReport.js';
 import payrollReport from './payrollReport.js';

@@ -1,4 +1,4 @@
-import { groupRows } from '../calendar/timelines.js';
+import { groupRows } from '../db/groupRows.js';
 import { sql } from '../db/sql.js';
 
 /** A timeline of a schedule's hours. */

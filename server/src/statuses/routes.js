@@ -1,5 +1,5 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import {
   newStatusSchema,
   statusChangesSchema,

@@ -1,5 +1,6 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
-import { ADMINS, teamChangeSchema, teamSchema } from '@punchline/rules/schemas/people';
+import { teamChangeSchema, teamSchema } from '@punchline/rules/schemas/people';
 import { pageOfAll } from '../http/paging.js';
 import { createdOnce } from '../http/replies.js';
 import { teamsOf } from './queries.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MANAGERS } from '@punchline/rules/schemas/people';
+import { MANAGERS } from '@punchline/rules/roles';
 import { fold } from '@punchline/rules/text';
 import { recordAudit } from '../audit/record.js';
 import { orNotFound, ruleBroken } from '../http/errors.js';

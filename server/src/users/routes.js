@@ -1,9 +1,5 @@
-import {
-  ADMINS,
-  checklistSchema,
-  userChangeSchema,
-  userQuery,
-} from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
+import { checklistSchema, userChangeSchema, userQuery } from '@punchline/rules/schemas/people';
 import { readChecklist, tickChecklist } from './checklist.js';
 import { listUsers, readUser, updateUser } from './service.js';
 

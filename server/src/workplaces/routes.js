@@ -1,5 +1,5 @@
+import { ADMINS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
-import { ADMINS } from '@punchline/rules/schemas/people';
 import { workplaceChangeSchema, workplaceSchema } from '@punchline/rules/schemas/workplaces';
 import { pageOfAll } from '../http/paging.js';
 import { createdOnce } from '../http/replies.js';

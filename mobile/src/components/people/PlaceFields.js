@@ -1,4 +1,4 @@
-import { ROLES } from '@punchline/rules/schemas/people';
+import { ROLES } from '@punchline/rules/roles';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useTeams } from '../../api/people.js';

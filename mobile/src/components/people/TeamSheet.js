@@ -1,4 +1,5 @@
-import { MANAGERS, teamSchema } from '@punchline/rules/schemas/people';
+import { MANAGERS } from '@punchline/rules/roles';
+import { teamSchema } from '@punchline/rules/schemas/people';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { usePeople, useSaveTeam } from '../../api/people.js';

@@ -1,4 +1,4 @@
-import { ADMINS } from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
 import AnnouncementFormScreen from './AnnouncementFormScreen.js';
 import AnnouncementScreen from './AnnouncementScreen.js';
 import AnnouncementsScreen from './AnnouncementsScreen.js';

@@ -1,4 +1,4 @@
-import { ADMINS } from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
 import AuditLogScreen from './AuditLogScreen.js';
 
 export const auditRoutes = [

@@ -1,4 +1,4 @@
-import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
+import { ADMINS, MANAGERS } from '@punchline/rules/roles';
 import CorrectionsScreen from './CorrectionsScreen.js';
 import DayScreen from './DayScreen.js';
 import WorkplacesScreen from './WorkplacesScreen.js';

@@ -1,4 +1,4 @@
-import { ADMINS } from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
 import WebFormScreen from './WebFormScreen.js';
 import WebFormsScreen from './WebFormsScreen.js';
 

@@ -1,4 +1,4 @@
-import { MANAGERS } from '@punchline/rules/schemas/people';
+import { MANAGERS } from '@punchline/rules/roles';
 import ScorecardScreen from './ScorecardScreen.js';
 
 export const leadReportRoutes = [

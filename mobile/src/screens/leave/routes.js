@@ -1,4 +1,4 @@
-import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
+import { ADMINS, MANAGERS } from '@punchline/rules/roles';
 import LeaveBalanceScreen from './LeaveBalanceScreen.js';
 import LeaveDetailScreen from './LeaveDetailScreen.js';
 import LeavePolicyScreen from './LeavePolicyScreen.js';

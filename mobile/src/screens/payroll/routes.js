@@ -1,4 +1,4 @@
-import { ADMINS } from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
 import MonthCloseScreen from './MonthCloseScreen.js';
 import PayrollExportScreen from './PayrollExportScreen.js';
 

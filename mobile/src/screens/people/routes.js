@@ -1,4 +1,4 @@
-import { ADMINS, MANAGERS } from '@punchline/rules/schemas/people';
+import { ADMINS, MANAGERS } from '@punchline/rules/roles';
 import AlreadySignedInScreen from './AlreadySignedInScreen.js';
 import InviteScreen from './InviteScreen.js';
 import PeopleScreen from './PeopleScreen.js';

@@ -1,4 +1,4 @@
-import { ADMINS } from '@punchline/rules/schemas/people';
+import { ADMINS } from '@punchline/rules/roles';
 import EditScheduleScreen from './EditScheduleScreen.js';
 import HolidaysScreen from './HolidaysScreen.js';
 import NewScheduleScreen from './NewScheduleScreen.js';

@@ -1,4 +1,4 @@
-// An import shares the database and the main thread with clock-ins, so it works in short turns.
+// A long job shares the database and the main thread with clock-ins, so it works in short turns.
 import { setTimeout } from 'node:timers/promises';
 
 const PAUSE_MS = 1;

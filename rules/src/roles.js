@@ -1,0 +1,3 @@
+export const ROLES = ['employee', 'supervisor', 'admin'];
+export const ADMINS = ['admin'];
+export const MANAGERS = ['admin', 'supervisor'];

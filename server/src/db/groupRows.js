@@ -1,0 +1,9 @@
+export function groupRows(rows, column) {
+  const groups = new Map();
+  for (const row of rows) {
+    const group = groups.get(row[column]);
+    if (group) group.push(row);
+    else groups.set(row[column], [row]);
+  }
+  return groups;
+}
