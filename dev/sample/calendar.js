@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isOvernight } from '@punchline/rules/attendance/shifts';
-import { MONDAY_TO_FRIDAY } from '@punchline/rules/schemas/schedules';
+import { MONDAY_TO_FRIDAY, isOvernight } from '@punchline/rules/attendance/shifts';
 import { MINUTE, addDays, weekdayOf } from '@punchline/rules/time';
 
 const FITTERS = {

@@ -1,4 +1,4 @@
-import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
+import { LEAD_SOURCES } from '@punchline/rules/leads';
 import { fold } from '@punchline/rules/text';
 import { MINUTE } from '@punchline/rules/time';
 

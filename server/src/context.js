@@ -14,7 +14,7 @@ export function createContext({ db, clock, mailer, reports, settings }) {
     settings,
     log: pino({ level: settings.logLevel, base: null }),
     live: createLiveHub(),
-    runReport: (report, query) => reports.run(report, query, clock()),
+    runReport: (report, query, options) => reports.run(report, { query, now: clock(), ...options }),
     stopping: shutdown.signal,
     stop: () => shutdown.abort(),
     transaction,

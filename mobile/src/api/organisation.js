@@ -1,4 +1,4 @@
-import { TIME_RULES } from '@punchline/rules/schemas/organisation';
+import { TIME_RULES } from '@punchline/rules/attendance/timeRules';
 import { useFormState } from 'react-hook-form';
 import { useResource } from './reads.js';
 import { usePreviewedPatch } from './usePreviewedPatch.js';

@@ -16,6 +16,12 @@ function leaveByDate(rows) {
 // Clocks show whole seconds, so all of 09:10:00 is within a grace that ends at 09:10.
 const isPastGrace = (day, instant) => instant >= day.lateAfter + SECOND;
 
+const isOver = (day, instant) => instant >= day.endsAt;
+
+/** All that `buildDays` takes from `now`. While this stays the same, so does its answer. */
+export const progressOf = (calendarDays, now) =>
+  calendarDays.map((day) => [isPastGrace(day, now), isOver(day, now)]);
+
 // A tap that arrives after its month was locked waits for review without altering the month.
 const needsAttention = ({ cause }) => cause !== 'month_locked';
 
@@ -39,7 +45,7 @@ export function buildDays({ calendarDays, events, leave: approved = [], now }) {
     const day = calendarDays[index];
     const firstIn = sessions.length > 0 ? sessions[0].in : null;
     const isOpen = firstIn !== null && sessions[sessions.length - 1].out === null;
-    const missingClockOut = isOpen && now >= day.endsAt;
+    const missingClockOut = isOpen && isOver(day, now);
 
     const leaveByType = (day.isWorkday && !day.hasLeft && leaveOn.get(day.date)) || NO_LEAVE;
     const leave = leaveByType.annual + leaveByType.sick + leaveByType.unpaid;

@@ -33,3 +33,5 @@ export function shiftMinutes(schedule) {
   const turnover = schedule.turnover ? toMinutes(schedule.turnover) : usualTurnover(start, end);
   return { turnover, start, end };
 }
+
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];

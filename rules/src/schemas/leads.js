@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CALL_OUTCOMES, LEAD_SOURCES } from '../leads.js';
 import { fitsMilli, readTypedMoney } from '../money.js';
 import { attentionFilter } from './attention.js';
 import {
@@ -14,18 +15,6 @@ import {
   saying,
   text,
 } from './fields.js';
-
-export const LEAD_SOURCES = ['referral', 'web', 'call', 'walk_in', 'other'];
-export const CALL_OUTCOMES = ['answered', 'no_answer', 'left_message'];
-
-/** The `ownerId` that means "Assign automatically", within the lead's `teamId`. */
-export const AUTO_OWNER = 'auto';
-
-export const teamsToRouteTo = (user, teams) =>
-  teams.filter(({ supervisorId }) => user.role === 'admin' || supervisorId === user.id);
-
-/** Merging deletes a lead too. */
-export const mayDeleteLead = (user, lead) => user.role === 'admin' || lead.ownerId === user.id;
 
 const phone = text(60)
   .transform((typed) => typed.replace(/\p{Cf}/gu, '').trim())

@@ -33,16 +33,6 @@ export const newOrganisationSchema = z.object({
   country: organisationFields.country.default('US'),
 });
 
-/** The settings that shape days. A change to one holds from a date, and earlier days keep theirs. */
-export const TIME_RULES = [
-  'timeZone',
-  'workStart',
-  'lateGraceMin',
-  'dailyOvertimeHours',
-  'weeklyOvertimeHours',
-  'weekStartsOn',
-];
-
 export const organisationChangeSchema = z
   .object({
     ...organisationFields,

@@ -3,7 +3,6 @@ import { isOvernight } from '../attendance/shifts.js';
 import { clientId, date, id, name, optional, saying, timeOfDay, typedNumber } from './fields.js';
 import { weekday } from './organisation.js';
 
-export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 export const DEFAULT_BREAK_AFTER_HOURS = 6;
 
 /** How far from today a change to a time rule or a schedule may take effect. */

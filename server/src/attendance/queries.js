@@ -3,6 +3,13 @@ import { sql } from '../db/sql.js';
 export const findStaff = (db, ids) =>
   sql(
     db,
-    `SELECT id AS userId, name, staffNumber, teamId FROM users
-     WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id`,
-  ).all(JSON.stringify(ids));
+    'SELECT key, name, staffNumber, teamId FROM json_each(?) CROSS JOIN users ON users.id = value',
+  )
+    .raw()
+    .all(JSON.stringify(ids))
+    .map(([place, name, staffNumber, teamId]) => ({
+      userId: ids[place],
+      name,
+      staffNumber,
+      teamId,
+    }));

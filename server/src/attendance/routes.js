@@ -1,6 +1,6 @@
 import { MANAGERS } from '@punchline/rules/roles';
 import { attendanceReportQuery, calendarQuery } from '@punchline/rules/schemas/attendance';
-import { download } from '../http/replies.js';
+import { download, reported } from '../http/replies.js';
 import csvReport from './csvReport.js';
 import { readMonth, toReportQuery } from './service.js';
 import teamReport from './teamReport.js';
@@ -20,7 +20,7 @@ export const attendanceRoutes = [
     query: attendanceReportQuery,
     async handle({ context, actor, query, language }) {
       const wanted = toReportQuery(context, actor, query);
-      if (query.format !== 'csv') return context.runReport(teamReport, wanted);
+      if (query.format !== 'csv') return reported(context, teamReport, wanted);
       const file = await context.runReport(csvReport, { ...wanted, language });
       return download(`attendance-${wanted.month ?? wanted.date}.csv`, file);
     },
@@ -30,6 +30,6 @@ export const attendanceRoutes = [
     path: '/reports/attendance/today',
     roles: MANAGERS,
     handle: ({ context, actor }) =>
-      context.runReport(todayReport, toReportQuery(context, actor, {})),
+      reported(context, todayReport, toReportQuery(context, actor, {})),
   },
 ];

@@ -1,5 +1,5 @@
 // Each reason as SQL over an open lead, so that lists, counts and bulk changes agree.
-import { ATTENTION_REASONS } from '@punchline/rules/schemas/attention';
+import { ATTENTION_REASONS } from '@punchline/rules/leads';
 import { DAY } from '@punchline/rules/time';
 import { awayAmong } from '../routing/presence.js';
 import { peopleInScope } from '../scope.js';

@@ -1,4 +1,4 @@
-import { ATTENTION_REASONS } from '@punchline/rules/schemas/attention';
+import { ATTENTION_REASONS } from '@punchline/rules/leads';
 import { sql } from '../db/sql.js';
 import { listLeads } from '../leads/list.js';
 import { attentionValues, reasonColumns } from './conditions.js';

@@ -1,5 +1,6 @@
 import { ADMINS } from '@punchline/rules/roles';
 import { attentionSettingsSchema } from '@punchline/rules/schemas/attention';
+import { reported } from '../http/replies.js';
 import attentionCounts from './countsReport.js';
 import { changeQuietDays } from './service.js';
 
@@ -7,7 +8,7 @@ export const attentionRoutes = [
   {
     method: 'GET',
     path: '/lead-attention',
-    handle: ({ context, actor }) => context.runReport(attentionCounts, { actor }),
+    handle: ({ context, actor }) => reported(context, attentionCounts, { actor }),
   },
   {
     method: 'PATCH',

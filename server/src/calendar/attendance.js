@@ -3,37 +3,50 @@ import { addDays, daysBetween } from '@punchline/rules/time';
 import { eventsBetween } from '../clock/queries.js';
 import { groupRows } from '../db/groupRows.js';
 import { approvedLeaveBetween } from '../leave/approved.js';
-import { bareEventsBetween } from './queries.js';
+import { bareEventsBetween, packedEventsIn, unpackEvents } from './packedEvents.js';
+
+const spanOf = (userId, days) => [userId, days[0].startsAt, days.at(-1).endsAt];
 
 /** A person's attendance on a run of calendar days. The first and last only give context. */
-export function attendanceOn(db, calendarDays, options) {
-  const { userId, leave, now, readEvents = bareEventsBetween } = options;
-  const events = readEvents(db, userId, calendarDays[0].startsAt, calendarDays.at(-1).endsAt);
+export function attendanceOn(db, calendarDays, { userId, leave, now }) {
+  const events = bareEventsBetween(db, ...spanOf(userId, calendarDays));
   return buildDays({ calendarDays, events, leave, now });
 }
 
-/**
- * Yields `[userId, days]` for one person at a time, both ends of the range included. Their events
- * have only `type`, `at`, `held` and `confirmed`. Given `summarise(days)`, it yields that instead.
- */
-export function* attendanceInTurn(db, calendar, { userIds, from, to, now, summarise, readEvents }) {
+/** Each person's calendar and leave for a range, and `daysWith(events)`, their attendance in it. */
+function plansFor(db, calendar, { userIds, from, to, now }) {
   // A session may end on the day after it began, so the days on either side are read too.
   const first = addDays(calendar.overtimeCountsFrom(from), -1);
   const daysBefore = daysBetween(first, from);
-  const calendars = calendar.daysOfMany(userIds, first, addDays(to, 1));
-  const leave = groupRows(approvedLeaveBetween(db, userIds, from, to), 'userId');
-  for (const [index, userId] of userIds.entries()) {
-    const person = { userId, leave: leave.get(userId), now, readEvents };
-    const days = attendanceOn(db, calendars[index], person).slice(daysBefore, -1);
-    yield [userId, summarise ? summarise(days) : days];
-  }
+  const leaveOf = groupRows(approvedLeaveBetween(db, userIds, from, to), 'userId');
+  return calendar.daysOfMany(userIds, first, addDays(to, 1)).map((calendarDays, index) => {
+    const userId = userIds[index];
+    const leave = leaveOf.get(userId);
+    const daysWith = (events) =>
+      buildDays({ calendarDays, events, leave, now }).slice(daysBefore, -1);
+    return { userId, span: spanOf(userId, calendarDays), calendarDays, leave, daysWith };
+  });
 }
 
-export const attendanceOfMany = (db, calendar, query) =>
-  new Map(attendanceInTurn(db, calendar, query));
+/** All that each person's days from `from` to `to` are made of. `toDays()` works them out. */
+export function readTimesheets(db, calendar, query) {
+  const plans = plansFor(db, calendar, query);
+  const spans = plans.map((plan) => plan.span);
+  return packedEventsIn(db, spans).map((packedEvents, index) => {
+    const { userId, calendarDays, leave, daysWith } = plans[index];
+    const toDays = () => daysWith(unpackEvents(packedEvents));
+    return { userId, calendarDays, packedEvents, leave, toDays };
+  });
+}
+
+/** Each person's days, by their id. Given `summarise(days)`, it keeps that instead. */
+export const attendanceOfMany = (db, calendar, { summarise = (days) => days, ...query }) =>
+  new Map(
+    readTimesheets(db, calendar, query).map(({ userId, toDays }) => [userId, summarise(toDays())]),
+  );
 
 /** One person's days, whose events are whole records. */
 export function attendanceOf(db, calendar, { userId, ...range }) {
-  const query = { ...range, userIds: [userId], readEvents: eventsBetween };
-  return attendanceOfMany(db, calendar, query).get(userId);
+  const [{ span, daysWith }] = plansFor(db, calendar, { ...range, userIds: [userId] });
+  return daysWith(eventsBetween(db, ...span));
 }

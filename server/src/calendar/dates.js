@@ -1,5 +1,5 @@
 import { MINUTES_IN_DAY, toTimeOfDay } from '@punchline/rules/attendance/shifts';
-import { TIME_RULES } from '@punchline/rules/schemas/organisation';
+import { TIME_RULES } from '@punchline/rules/attendance/timeRules';
 import { DAY, MINUTE, addDays, weekdayOf } from '@punchline/rules/time';
 import { instantOf } from '@punchline/rules/zone';
 import { valueOn } from './timelines.js';

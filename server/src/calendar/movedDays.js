@@ -3,7 +3,8 @@ import { pairedDays } from '../clock/pairing.js';
 import { noteUnresolved } from '../corrections/unresolved.js';
 import { loadCalendar } from './calendar.js';
 import { watchDays } from './comparison.js';
-import { bareEventsBetween, everyoneIn } from './queries.js';
+import { bareEventsBetween } from './packedEvents.js';
+import { everyoneIn } from './queries.js';
 
 // A move across the date line can carry an event this many days.
 const REACH_DAYS = 2;

@@ -1,7 +1,9 @@
 import { groupRows } from '../db/groupRows.js';
 import { sql } from '../db/sql.js';
 
-const LISTED = 'IN (SELECT value FROM json_each(?))';
+// Joining from the list spares SQLite the index that it would first build for `IN`.
+const ofListed = (table, column = 'userId') =>
+  `json_each(?) listed CROSS JOIN ${table} ON ${table}.${column} = listed.value`;
 
 /** Since when a row of `users` is expected to clock in, or null. */
 const EXPECTED_SINCE = `iif(expectedToClockIn,
@@ -15,15 +17,15 @@ export const everyoneIn = (db, orgId) =>
 export function calendarPeople(db, userIds) {
   const ids = JSON.stringify(userIds);
   const byPerson = (query) => groupRows(sql(db, query).all(ids), 'userId');
-  const inactive = byPerson(`SELECT * FROM inactivePeriods WHERE userId ${LISTED}`);
-  const locked = byPerson(
-    `SELECT userId, month, since FROM lockedExpectations WHERE userId ${LISTED}`,
-  );
+  const inactive = byPerson(`SELECT inactivePeriods.* FROM ${ofListed('inactivePeriods')}`);
+  const locked = byPerson(`SELECT userId, month, since FROM ${ofListed('lockedExpectations')}`);
   const teams = byPerson(
-    `SELECT userId, fromDate, teamId AS value FROM teamHistory WHERE userId ${LISTED}
-     ORDER BY userId, fromDate`,
+    `SELECT userId, fromDate, teamId AS value FROM ${ofListed('teamHistory')} ORDER BY fromDate`,
   );
-  return sql(db, `SELECT id, teamId, joinedAt, ${EXPECTED_SINCE} FROM users WHERE id ${LISTED}`)
+  return sql(
+    db,
+    `SELECT users.id, teamId, joinedAt, ${EXPECTED_SINCE} FROM ${ofListed('users', 'id')}`,
+  )
     .raw()
     .all(ids)
     .map(([id, teamId, joinedAt, expectedSince]) => ({
@@ -34,28 +36,6 @@ export function calendarPeople(db, userIds) {
       inactivePeriods: inactive.get(id) ?? [],
       lockedExpectations: locked.get(id) ?? [],
     }));
-}
-
-/**
- * A person's events with only what pairing needs. Crossing from SQLite costs far more for each row
- * than for each byte, so they come as one list in which a plain event is its time, less than zero
- * for an "out".
- */
-export function bareEventsBetween(db, userId, from, until) {
-  const packed = sql(
-    db,
-    `SELECT json_group_array(iif(held IS NULL AND NOT confirmed, iif(type = 'in', at, -at),
-       json_object('type', type, 'at', at, 'held', held, 'confirmed', confirmed)))
-     FROM clockEvents INDEXED BY clockEventsByTime
-     WHERE userId = ? AND at >= ? AND at < ? AND voided = 0`,
-  )
-    .pluck()
-    .get(userId, from, until);
-  return JSON.parse(packed).map((event) =>
-    typeof event === 'number'
-      ? { type: event < 0 ? 'out' : 'in', at: Math.abs(event), held: null, confirmed: 0 }
-      : event,
-  );
 }
 
 export function storeTeamChange(db, change) {

@@ -1,9 +1,9 @@
 import {
   EARLY_ARRIVAL_MINUTES,
   MINUTES_IN_DAY,
+  MONDAY_TO_FRIDAY,
   shiftMinutes,
 } from '@punchline/rules/attendance/shifts';
-import { MONDAY_TO_FRIDAY } from '@punchline/rules/schemas/schedules';
 import { HOUR, MINUTE } from '@punchline/rules/time';
 
 /** A move across the date line can swallow a day, so a day's start depends on the two before it. */

@@ -5,6 +5,10 @@ export const created = (record) => (response) => response.status(201).json(recor
 /** For writes with a `clientId`: a repeat answers 200 with what was stored the first time. */
 export const createdOnce = ({ record, isNew }) => (isNew ? created(record) : record);
 
+/** A report's result, made into text in the report's own thread. */
+export const reported = (context, report, query) => async (response) =>
+  response.type('json').send(await context.runReport(report, query, { asJson: true }));
+
 /** The file's ending sets its content type. */
 export const download = (fileName, content) => (response) =>
   response.attachment(fileName).send(Buffer.from(content));

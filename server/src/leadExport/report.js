@@ -1,5 +1,5 @@
+import { LEAD_SOURCES } from '@punchline/rules/leads';
 import { fromMilli, writeMoney } from '@punchline/rules/money';
-import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
 import { toIso } from '@punchline/rules/time';
 import { translatorFor } from '../i18n.js';
 import { filteredLeads } from '../leads/list.js';

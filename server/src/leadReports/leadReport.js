@@ -1,5 +1,5 @@
+import { LEAD_SOURCES } from '@punchline/rules/leads';
 import { fromMilli } from '@punchline/rules/money';
-import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
 import { loadCalendar } from '../calendar/calendar.js';
 import { peopleInScope, seesEveryone } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';

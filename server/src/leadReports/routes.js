@@ -1,6 +1,6 @@
 import { MANAGERS } from '@punchline/rules/roles';
 import { leadReportQuery, scorecardQuery } from '@punchline/rules/schemas/leadReports';
-import { download } from '../http/replies.js';
+import { download, reported } from '../http/replies.js';
 import { requireInScope } from '../scope.js';
 import leadReport from './leadReport.js';
 import scorecard from './scorecard.js';
@@ -14,7 +14,7 @@ export const leadReportRoutes = [
     query: leadReportQuery,
     handle({ context, actor, query }) {
       if (query.ownerId) requireInScope(context.db, actor, query.ownerId);
-      return context.runReport(leadReport, { ...query, actor });
+      return reported(context, leadReport, { ...query, actor });
     },
   },
   {
@@ -23,7 +23,7 @@ export const leadReportRoutes = [
     roles: MANAGERS,
     query: scorecardQuery,
     async handle({ context, actor, query, language }) {
-      if (!query.format) return context.runReport(scorecard, { ...query, actor });
+      if (!query.format) return reported(context, scorecard, { ...query, actor });
       const file = await context.runReport(scorecardFile, { ...query, actor, language });
       return download(`scorecard-${query.from}-${query.to}.${query.format}`, file);
     },

@@ -1,4 +1,4 @@
-import { mayDeleteLead } from '@punchline/rules/schemas/leads';
+import { mayDeleteLead } from '@punchline/rules/leads';
 import { ApiError, forbidden, ruleBroken } from '../http/errors.js';
 import { isInScope } from '../scope.js';
 import { statusesOf } from '../statuses/queries.js';

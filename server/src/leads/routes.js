@@ -12,6 +12,7 @@ import {
   ownLeadsQuery,
 } from '@punchline/rules/schemas/leads';
 import attentionList from '../attention/listReport.js';
+import { reported } from '../http/replies.js';
 import { requireLead } from './access.js';
 import { changeManyLeads } from './bulk.js';
 import leadCount from './countReport.js';
@@ -33,21 +34,21 @@ export const leadRoutes = [
     query: leadListQuery,
     handle: ({ context, actor, query }) =>
       query.attention
-        ? context.runReport(attentionList, { actor, query })
+        ? reported(context, attentionList, { actor, query })
         : listLeads(context, actor, query),
   },
   {
     method: 'GET',
     path: '/leads/count',
     query: leadFiltersSchema,
-    handle: ({ context, actor, query }) => context.runReport(leadCount, { actor, filters: query }),
+    handle: ({ context, actor, query }) => reported(context, leadCount, { actor, filters: query }),
   },
   {
     method: 'GET',
     path: '/leads/own',
     query: ownLeadsQuery,
     handle: ({ context, actor, query }) =>
-      context.runReport(ownLeads, { actor, knownVersion: query.version }),
+      reported(context, ownLeads, { actor, knownVersion: query.version }),
   },
   {
     method: 'GET',

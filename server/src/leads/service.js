@@ -1,4 +1,4 @@
-import { AUTO_OWNER } from '@punchline/rules/schemas/leads';
+import { AUTO_OWNER } from '@punchline/rules/leads';
 import { chooseOwnerFor, recordRouting } from '../routing/service.js';
 import { statusesOf } from '../statuses/queries.js';
 import {

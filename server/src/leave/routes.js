@@ -13,7 +13,7 @@ import {
   rejectionSchema,
   revocationSchema,
 } from '@punchline/rules/schemas/leave';
-import { createdOnce } from '../http/replies.js';
+import { createdOnce, reported } from '../http/replies.js';
 import { adjustBalance, readBalance, setAllowance } from './allowances.js';
 import { listApprovals } from './approvalsReport.js';
 import calendarReport from './calendarReport.js';
@@ -70,7 +70,7 @@ export const leaveRoutes = [
     roles: MANAGERS,
     query: leaveCalendarQuery,
     handle: ({ context, actor, query }) =>
-      context.runReport(calendarReport, { ...query, viewer: actor }),
+      reported(context, calendarReport, { ...query, viewer: actor }),
   },
   {
     method: 'GET',

@@ -1,7 +1,7 @@
 import { totalDays } from '@punchline/rules/attendance/days';
 import { addDays, monthRange } from '@punchline/rules/time';
 import { spanOf } from '../attendance/figures.js';
-import { isOnRecord } from '../attendance/team.js';
+import { isOnRecord } from '../attendance/totals.js';
 import { attendanceOfMany } from '../calendar/attendance.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { attendanceBeforeAndAfter, watchDays } from '../calendar/comparison.js';

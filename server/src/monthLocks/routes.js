@@ -1,7 +1,7 @@
 import { ADMINS } from '@punchline/rules/roles';
 import { pageQuery } from '@punchline/rules/schemas/fields';
 import { lockSchema, monthQuery, reopenSchema } from '@punchline/rules/schemas/payroll';
-import { createdOnce } from '../http/replies.js';
+import { createdOnce, reported } from '../http/replies.js';
 import closeReport from './closeReport.js';
 import { listLocks, lockMonth, readLock, reopenMonth } from './service.js';
 
@@ -11,7 +11,7 @@ export const monthLockRoutes = [
     path: '/reports/month-close',
     roles: ADMINS,
     query: monthQuery,
-    handle: ({ context, actor, query }) => context.runReport(closeReport, { ...query, actor }),
+    handle: ({ context, actor, query }) => reported(context, closeReport, { ...query, actor }),
   },
   {
     method: 'GET',

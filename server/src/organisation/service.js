@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { TIME_RULES } from '@punchline/rules/schemas/organisation';
+import { TIME_RULES } from '@punchline/rules/attendance/timeRules';
 import { toIso } from '@punchline/rules/time';
 import { loadCalendar } from '../calendar/calendar.js';
 import { effectiveDate, reshapingDays } from '../calendar/changes.js';

@@ -1,7 +1,7 @@
 import { figuresOf, spanOf, toFigures } from '../attendance/figures.js';
 import { DAY_COLUMNS, createCells } from '../attendance/sheet.js';
-import { isOnRecord, teamAttendance } from '../attendance/team.js';
-import { attendanceInTurn } from '../calendar/attendance.js';
+import { teamAttendance } from '../attendance/team.js';
+import { isOnRecord } from '../attendance/totals.js';
 import { loadCalendar } from '../calendar/calendar.js';
 import { translatorFor } from '../i18n.js';
 import { spreadsheetReport } from '../reports/spreadsheet.js';
@@ -26,21 +26,20 @@ const FIGURE_READERS = Object.values(FIGURES);
 const figureCells = (figures) => FIGURE_READERS.map((readFigure) => readFigure(figures));
 
 const LAYOUTS = {
-  *summary({ team, cells }) {
+  *summary(team, cells) {
     yield cells.header(['staffNumber', 'name', ...Object.keys(FIGURES)]);
     for (const { staffNumber, name, totals } of team)
       yield [staffNumber, name].concat(figureCells(toFigures(totals)));
   },
-  *days({ team, cells, timesheets }) {
+  *days(team, cells) {
     yield cells.header(['staffNumber', 'name', 'date', ...DAY_COLUMNS, ...Object.keys(FIGURES)]);
-    for (const [userId, days] of timesheets) {
-      const { staffNumber, name } = team.find((person) => person.userId === userId);
+    for (const { staffNumber, name, toDays } of team) {
       const toRow = (day) =>
         [staffNumber, name, day.date].concat(
           cells.day(day.status, spanOf(day)),
           figureCells(figuresOf([day])),
         );
-      yield* days.filter(isOnRecord).map(toRow);
+      yield* toDays().filter(isOnRecord).map(toRow);
     }
   },
 };
@@ -49,12 +48,10 @@ const LAYOUTS = {
 function sheetsOf(db, { actor, from, to, format, layout, language }, now) {
   const calendar = loadCalendar(db, actor.orgId, now);
   const team = teamAttendance(db, calendar, { actor, totalsOnly: true, from, to, now });
-  const userIds = team.map((person) => person.userId);
-  const timesheets = attendanceInTurn(db, calendar, { userIds, from, to, now });
-  const source = { team, timesheets, cells: createCells(calendar, language) };
+  const cells = createCells(calendar, language);
   return (format === 'csv' ? [layout] : Object.keys(LAYOUTS)).map((sheet) => ({
     name: translatorFor(language)(`payroll:sheets.${sheet}`),
-    rows: LAYOUTS[sheet](source),
+    rows: LAYOUTS[sheet](team, cells),
   }));
 }
 

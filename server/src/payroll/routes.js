@@ -1,6 +1,6 @@
 import { ADMINS } from '@punchline/rules/roles';
 import { payrollQuery } from '@punchline/rules/schemas/payroll';
-import { download } from '../http/replies.js';
+import { download, reported } from '../http/replies.js';
 import fileReport from './fileReport.js';
 import payrollReport from './payrollReport.js';
 
@@ -16,7 +16,7 @@ export const payrollRoutes = [
     roles: ADMINS,
     query: payrollQuery,
     async handle({ context, actor, query, language }) {
-      if (query.format === 'json') return context.runReport(payrollReport, { ...query, actor });
+      if (query.format === 'json') return reported(context, payrollReport, { ...query, actor });
       return download(
         fileName(query),
         await context.runReport(fileReport, { ...query, actor, language }),

@@ -3,7 +3,7 @@ import { buildReport } from './buildReport.js';
 import { createReportThread } from './thread.js';
 
 export const createInlineRunner = (db) => ({
-  run: (report, query, now) => buildReport(db, report, query, now),
+  run: (report, job) => buildReport(db, report, job),
 });
 
 /**
@@ -14,8 +14,7 @@ export function createWorkerRunner(databasePath) {
   const forScreens = createReportThread(databasePath, 30 * MINUTE);
   const forFiles = createReportThread(databasePath, 10 * SECOND);
   return {
-    run: (report, query, now) =>
-      (report.render ? forFiles : forScreens).run({ url: report.url, query, now }),
+    run: (report, job) => (report.render ? forFiles : forScreens).run({ ...job, url: report.url }),
     close: () => Promise.all([forScreens.stop(), forFiles.stop()]),
   };
 }

@@ -1,5 +1,5 @@
+import { teamsToRouteTo } from '@punchline/rules/leads';
 import { MANAGERS } from '@punchline/rules/roles';
-import { teamsToRouteTo } from '@punchline/rules/schemas/leads';
 import { ruleBroken } from '../http/errors.js';
 import { addActivity } from '../leads/activities.js';
 import { isInScope } from '../scope.js';

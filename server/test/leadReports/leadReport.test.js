@@ -4,7 +4,7 @@ import { foundCompany } from '@punchline/dev/testing/company.js';
 import { createRandom } from '@punchline/dev/testing/random.js';
 import { companyFor } from '@punchline/dev/testing/serverTest.js';
 import { statusIdsOf } from '@punchline/dev/testing/statuses.js';
-import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
+import { LEAD_SOURCES } from '@punchline/rules/leads';
 import { HOUR, addDays } from '@punchline/rules/time';
 import fc from 'fast-check';
 

@@ -1,4 +1,4 @@
-import { ATTENTION_REASONS } from '@punchline/rules/schemas/attention';
+import { ATTENTION_REASONS } from '@punchline/rules/leads';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import ChipStrip from '../leads/ChipStrip.js';

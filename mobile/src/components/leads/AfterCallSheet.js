@@ -1,4 +1,5 @@
-import { CALL_OUTCOMES, afterCallSchema } from '@punchline/rules/schemas/leads';
+import { CALL_OUTCOMES } from '@punchline/rules/leads';
+import { afterCallSchema } from '@punchline/rules/schemas/leads';
 import { toIso } from '@punchline/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

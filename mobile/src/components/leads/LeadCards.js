@@ -1,4 +1,4 @@
-import { mayDeleteLead } from '@punchline/rules/schemas/leads';
+import { mayDeleteLead } from '@punchline/rules/leads';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDuplicates } from '../../api/leads.js';

@@ -1,4 +1,4 @@
-import { AUTO_OWNER, teamsToRouteTo } from '@punchline/rules/schemas/leads';
+import { AUTO_OWNER, teamsToRouteTo } from '@punchline/rules/leads';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useTeams } from '../../api/people.js';

@@ -1,4 +1,4 @@
-import { AUTO_OWNER } from '@punchline/rules/schemas/leads';
+import { AUTO_OWNER } from '@punchline/rules/leads';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';

@@ -1,4 +1,4 @@
-import { LEAD_SOURCES } from '@punchline/rules/schemas/leads';
+import { LEAD_SOURCES } from '@punchline/rules/leads';
 import { useTranslation } from 'react-i18next';
 import { usePeople } from '../../api/people.js';
 import { useStatuses } from '../../api/statuses.js';

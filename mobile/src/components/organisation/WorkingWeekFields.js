@@ -1,5 +1,5 @@
+import { MONDAY_TO_FRIDAY } from '@punchline/rules/attendance/shifts';
 import { useNavigation } from '@react-navigation/native';
-import { MONDAY_TO_FRIDAY } from '@punchline/rules/schemas/schedules';
 import { useTranslation } from 'react-i18next';
 import { useScheduleAssignment, useSchedules } from '../../api/schedules.js';
 import { useFormat } from '../../hooks/useFormat.js';

@@ -1,4 +1,4 @@
-import { MONDAY_TO_FRIDAY } from '@punchline/rules/schemas/schedules';
+import { MONDAY_TO_FRIDAY } from '@punchline/rules/attendance/shifts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useScheduleAssignment, useSchedules } from '../../api/schedules.js';

@@ -1,9 +1,5 @@
-import { usualEnd } from '@punchline/rules/attendance/shifts';
-import {
-  DEFAULT_BREAK_AFTER_HOURS,
-  MONDAY_TO_FRIDAY,
-  scheduleSchema,
-} from '@punchline/rules/schemas/schedules';
+import { MONDAY_TO_FRIDAY, usualEnd } from '@punchline/rules/attendance/shifts';
+import { DEFAULT_BREAK_AFTER_HOURS, scheduleSchema } from '@punchline/rules/schemas/schedules';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useCreateSchedule } from '../../api/schedules.js';
