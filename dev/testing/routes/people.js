@@ -36,7 +36,7 @@ export const peopleExamples = [
 
   example('GET /teams', SIGNED_IN),
   example('POST /teams', THEIR_ADMIN, ({ newName, supervisor }) => ({
-    body: repeatable({ name: newName('Team'), supervisorId: supervisor.id }),
+    body: repeatable({ name: newName('Crew'), supervisorId: supervisor.id }),
   })),
   example('GET /teams/:id', COLLEAGUES, about(theTeam)),
   example('PATCH /teams/:id', THEIR_ADMIN, async (scene) => ({
