@@ -165,3 +165,36 @@ test('V6: an Admin revokes some days, except those of a locked month', async ({
   await expect(text(page, 'Mar 29 – Apr 2 · 3 days')).toBeVisible();
   expect(await accessibilityFaults(page)).toEqual([]);
 });
+
+test('a Supervisor records a phoned-in sick day from the day, and more from the balance', async ({
+  openApp,
+  company: { employee, supervisor },
+  setTime,
+}) => {
+  await setTime('2027-03-03T12:00:00Z');
+  const page = await openApp(supervisor, { path: `/attendance/${employee.id}` });
+  await tap(page, 'Tuesday, March 2, Absent');
+  await tap(page, 'Record leave');
+  await expect(text(page, 'This does not use their annual balance.')).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await tap(page, 'Record and approve');
+  await expect(text(page, 'Recorded by Sam Super')).toBeVisible();
+  await expect(text(page, 'Requested by Eve Evans')).toBeHidden();
+  await tap(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Tuesday, March 2' })).toBeVisible();
+  await expect(button(page, 'Record leave')).toBeHidden();
+
+  await page.goto(`/leave-balance?userId=${employee.id}`);
+  await tap(page, 'Record leave');
+  await page.getByRole('radio', { name: 'Annual' }).click();
+  await tap(page, 'Record and approve');
+  await expect(text(page, 'Recorded by Sam Super')).toBeVisible();
+  expect((await employee.get('/leave-requests')).items).toMatchObject([
+    { type: 'annual', start: '2027-03-03', status: 'approved' },
+    { type: 'sick', start: '2027-03-02', status: 'approved' },
+  ]);
+
+  await page.goto('/leave-balance');
+  await expect(text(page, 'How it adds up')).toBeVisible();
+  await expect(button(page, 'Record leave')).toBeHidden();
+});

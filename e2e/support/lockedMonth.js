@@ -38,6 +38,13 @@ export async function attemptsOnMarch(hotel) {
     [200, tom, 'POST /correction-requests/:id/cancel', secondRequest.id],
 
     [201, olivia, 'POST /leave-requests', null, leaveFrom('2027-03-22')],
+    [
+      409,
+      admin,
+      'POST /leave-requests/record',
+      null,
+      { ...leaveFrom('2027-03-23'), userId: joe.id },
+    ],
     [409, admin, 'POST /leave-requests/:id/approve', firstLeave.id],
     [200, admin, 'POST /leave-requests/:id/reject', firstLeave.id, { reviewNote: reason }],
     [200, joe, 'POST /leave-requests/:id/cancel', secondLeave.id],

@@ -44,6 +44,9 @@ export const leaveExamples = [
   example('GET /leave-requests', SIGNED_IN),
   example('GET /leave-requests, of the employee', IN_SCOPE, ofTheEmployee),
   example('POST /leave-requests', SIGNED_IN, (scene) => ({ body: aDayOff(scene, 'Moving house') })),
+  example('POST /leave-requests/record', THEIR_MANAGERS, (scene) => ({
+    body: { ...aDayOff(scene, scene.secrets.personal), userId: scene.employee.id },
+  })),
   example('GET /leave-requests/:id', IN_SCOPE, about(aRequest)),
   example('POST /leave-requests/:id/approve', THEIR_MANAGERS, about(aRequest, {})),
   example('POST /leave-requests/:id/approve, handing over', THEIR_MANAGERS, handingOver),
@@ -51,6 +54,9 @@ export const leaveExamples = [
   example('POST /leave-requests/:id/cancel', THE_EMPLOYEE, about(aRequest)),
   example('POST /leave-requests/:id/revoke', THEIR_ADMIN, about(approvedLeave, { reason: 'Ill' })),
   example('GET /leave-preview', SIGNED_IN, (scene) => ({ query: leaveFrom(scene.newWorkday()) })),
+  example('GET /leave-preview, of the employee', IN_SCOPE, ({ employee, newWorkday }) => ({
+    query: { ...leaveFrom(newWorkday()), userId: employee.id },
+  })),
   example('GET /leave-approvals', ANY_MANAGER),
   example('GET /leave-calendar', ANY_MANAGER, ({ month }) => ({ query: { month } })),
   example('GET /leave-calendar, of a team', ANY_MANAGER, ({ month, teamId }) => ({

@@ -40,7 +40,9 @@ export const useLeavePolicy = () => useResource('/leave-policy', { gcTime: 0 });
 const useLeaveWrite = (method, path, options) =>
   useWrite({ request: (api, body) => api[method](path, body), changes: CHANGES, ...options });
 
-export const useRequestLeave = (options) => useLeaveWrite('post', '/leave-requests', options);
+/** With a `userId`, it records that person's leave as approved. */
+export const useSendLeave = (userId, options) =>
+  useLeaveWrite('post', userId ? '/leave-requests/record' : '/leave-requests', options);
 
 /** `action` is approve, reject, cancel or revoke. */
 export const useLeaveAction = (id, action, options) =>

@@ -49,13 +49,18 @@ const leaveWith = (fields) =>
       saying('leave:validation.halfDay', { field: 'halfDay' }),
     );
 
-export const leaveRequestSchema = leaveWith({
+const requestFields = {
   halfDay: z.boolean().default(false),
   reason: optional(text(LONGEST_REASON)),
   handover: z.enum(OWN_HANDOVERS).default('keep'),
   clientId: clientId.optional(),
+};
+export const leaveRequestSchema = leaveWith(requestFields);
+export const recordedLeaveSchema = leaveWith({ ...requestFields, userId: id });
+export const leavePreviewQuery = leaveWith({
+  halfDay: z.stringbool().default(false),
+  userId: id.optional(),
 });
-export const leavePreviewQuery = leaveWith({ halfDay: z.stringbool().default(false) });
 
 export const leaveListQuery = z.object({
   ...page,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { recordAudit } from '../audit/record.js';
 import { ruleBroken } from '../http/errors.js';
 import { publish } from '../notifications/publish.js';
-import { isInScope, requireInScope, viewersOf } from '../scope.js';
+import { requireInScope, viewersOf } from '../scope.js';
 import { findUser } from '../users/queries.js';
 import {
   adjustmentsIn,
@@ -14,6 +14,7 @@ import {
   storePersonalAllowance,
 } from './balanceQueries.js';
 import { ledgerFor } from './ledger.js';
+import { requirePerson } from './reviewers.js';
 
 const MOST_ADJUSTMENTS_A_YEAR = 400;
 
@@ -40,11 +41,6 @@ export function readBalance(context, actor, query) {
     organisationDays: organisationAllowanceIn(db, actor.orgId, year),
     adjustments: adjustmentsIn(db, userId, year),
   };
-}
-
-function requirePerson(db, actor, userId) {
-  if (!isInScope(db, actor, userId))
-    throw ruleBroken('leave:errors.unknown_person', { field: 'userId' });
 }
 
 /** Runs `change`, then tells the audit log and the person how one `figure` of a balance moved. */

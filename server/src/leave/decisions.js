@@ -46,7 +46,8 @@ const close = ({ db, clock }, request, outcome) =>
 function decide(context, actor, request, status, reviewNote) {
   close(context, request, { status, reviewerId: actor.id, reviewNote });
   setGroupRead(context.db, noticeGroupOf(request));
-  announce(context, actor, request, { event: 'leave.reviewed', notice: status });
+  const notice = request.recorded ? 'recorded' : status;
+  announce(context, actor, request, { event: 'leave.reviewed', notice });
 }
 
 /** For a change that puts `charges` on someone's calendar or takes them off it. */

@@ -68,6 +68,7 @@ export function presenterFor(context, actor, { brief } = {}) {
       days: countDays(charges),
       reason: confided(request.reason),
       handover: request.handover,
+      recorded: Boolean(request.recorded),
       status,
       reviewerId,
       reviewerName,

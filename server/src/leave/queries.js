@@ -50,13 +50,14 @@ export function insertRequest(db, request, dates) {
   const { lastInsertRowid } = sql(
     db,
     `INSERT INTO leaveRequests (id, orgId, userId, clientId, type, start, end, halfDay, reason,
-       handover, createdAt)
+       handover, recorded, createdAt)
      VALUES (@id, @orgId, @userId, @clientId, @type, @start, @end, @halfDay, @reason,
-       @handover, @createdAt)`,
+       @handover, @recorded, @createdAt)`,
   ).run({
     clientId: null,
     ...request,
     halfDay: Number(request.halfDay),
+    recorded: request.recorded ? 1 : 0,
     reason: request.reason ?? '',
   });
   sql(

@@ -1,5 +1,5 @@
-import { notFound, orNotFound } from '../http/errors.js';
-import { viewersOf } from '../scope.js';
+import { notFound, orNotFound, ruleBroken } from '../http/errors.js';
+import { isInScope, viewersOf } from '../scope.js';
 import { activeAdminIds, findUser } from '../users/queries.js';
 import { activeSupervisorIds, findRequest, pendingRequests } from './queries.js';
 
@@ -20,6 +20,11 @@ function guestsOf(db, { orgId, status, guestReviewerIds }, usualReviewers) {
   if (status === 'pending') return usualReviewers.length > 0 ? [] : activeSupervisorIds(db, orgId);
   if (!guestReviewerIds) return [];
   return activeSupervisorIds(db, orgId).filter((id) => JSON.parse(guestReviewerIds).includes(id));
+}
+
+export function requirePerson(db, actor, userId) {
+  if (!isInScope(db, actor, userId))
+    throw ruleBroken('leave:errors.unknown_person', { field: 'userId' });
 }
 
 export function requireRequest(db, actor, id) {

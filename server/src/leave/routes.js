@@ -10,6 +10,7 @@ import {
   leavePolicySchema,
   leavePreviewQuery,
   leaveRequestSchema,
+  recordedLeaveSchema,
   rejectionSchema,
   revocationSchema,
 } from '@punchline/rules/schemas/leave';
@@ -20,7 +21,7 @@ import calendarReport from './calendarReport.js';
 import { approveRequest, cancelRequest, rejectRequest, revokeLeave } from './decisions.js';
 import { listRequests, readRequest } from './lists.js';
 import { changePolicy, readPolicy } from './policy.js';
-import { previewRequest, requestLeave } from './service.js';
+import { previewRequest, recordLeave, requestLeave } from './service.js';
 
 const action = (name, service, route) => ({
   method: 'POST',
@@ -41,6 +42,13 @@ export const leaveRoutes = [
     path: '/leave-requests',
     body: leaveRequestSchema,
     handle: ({ context, actor, body }) => createdOnce(requestLeave(context, actor, body)),
+  },
+  {
+    method: 'POST',
+    path: '/leave-requests/record',
+    roles: MANAGERS,
+    body: recordedLeaveSchema,
+    handle: ({ context, actor, body }) => createdOnce(recordLeave(context, actor, body)),
   },
   {
     method: 'GET',

@@ -6,10 +6,14 @@ import Section from '../ui/Section.js';
 import Text from '../ui/Text.js';
 import { STATUS_LOOKS } from './looks.js';
 
-const LOOKS = { ...STATUS_LOOKS, requested: { tone: 'primary', icon: 'paper-plane' } };
+const LOOKS = {
+  ...STATUS_LOOKS,
+  recorded: STATUS_LOOKS.approved,
+  requested: { tone: 'primary', icon: 'paper-plane' },
+};
 
 function stepsOf(
-  { status, revocations, userName, reviewerName, reviewNote, createdAt, closedAt },
+  { status, recorded, revocations, userName, reviewerName, reviewNote, createdAt, closedAt },
   format,
 ) {
   const closing = {
@@ -18,9 +22,12 @@ function stepsOf(
     at: closedAt,
     note: reviewNote,
   };
-  return [
+  const asked = [
     { kind: 'requested', name: userName, at: createdAt },
     ...(closedAt ? [closing] : []),
+  ];
+  return [
+    ...(recorded ? [{ ...closing, kind: 'recorded' }] : asked),
     ...revocations.map(({ actorName, at, reason, start, end }) => ({
       kind: 'revoked',
       name: actorName,

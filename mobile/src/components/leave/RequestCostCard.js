@@ -15,7 +15,11 @@ export default function RequestCostCard({ request }) {
     <QueryState query={useLeavePreview(request)} rows={1}>
       {({ days, balances, refusal }) => (
         <Card role="status" aria-live="polite">
-          <DetailRow label={t('request.days')} value={t('days', { count: days })} color="primary" />
+          <DetailRow
+            label={t(request.userId ? 'record.days' : 'request.days')}
+            value={t('days', { count: days })}
+            color="primary"
+          />
           {balances.map((balance) => (
             <Stack key={balance.year} gap="md">
               <DetailRow
@@ -32,7 +36,7 @@ export default function RequestCostCard({ request }) {
           ))}
           {request.type !== 'annual' && (
             <Text variant="caption" color="muted">
-              {t('request.noBalance')}
+              {t(request.userId ? 'record.noBalance' : 'request.noBalance')}
             </Text>
           )}
           {refusal && <Banner tone="danger" icon="alert-circle" message={refusal.message} />}

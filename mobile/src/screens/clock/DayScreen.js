@@ -54,9 +54,8 @@ export default function DayScreen({ route }) {
             <DaySummaryCard day={day} />
             {day.locked && <Banner icon="lock-closed" message={t('locked')} />}
             <DaySessions day={day} onCorrect={onCorrect} />
-            {isOwn && couldBeLeave(day) && <RequestLeaveButton variant="soft" date={date} />}
-            {!isOwn && day.absent > 0 && !day.locked && (
-              <Banner icon="airplane" message={t('clock:day.mayAskForLeave', { name: day.name })} />
+            {couldBeLeave(day) && (
+              <RequestLeaveButton variant="soft" date={date} userId={isOwn ? undefined : userId} />
             )}
             <DayFlags flagged={day.flagged} onCorrect={onCorrect} />
             <DayRequests requests={day.requests} />

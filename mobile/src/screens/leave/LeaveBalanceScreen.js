@@ -5,6 +5,7 @@ import { useLeaveBalance } from '../../api/leave.js';
 import BalanceActions from '../../components/leave/BalanceActions.js';
 import BalanceSumCard from '../../components/leave/BalanceSumCard.js';
 import BalanceTiles from '../../components/leave/BalanceTiles.js';
+import RequestLeaveButton from '../../components/leave/RequestLeaveButton.js';
 import YearOfLeaveCard from '../../components/leave/YearOfLeaveCard.js';
 import Card from '../../components/ui/Card.js';
 import QueryState from '../../components/ui/QueryState.js';
@@ -39,6 +40,7 @@ export default function LeaveBalanceScreen({ navigation, route }) {
               <Text variant="heading">{balance.userName}</Text>
               <BalanceTiles balance={balance} />
             </Card>
+            {userId !== user.id && <RequestLeaveButton variant="soft" userId={userId} />}
             <BalanceSumCard balance={balance} />
             {isAdmin && <BalanceActions balance={balance} />}
             <YearOfLeaveCard userId={userId} year={year} />

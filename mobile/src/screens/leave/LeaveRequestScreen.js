@@ -1,11 +1,16 @@
 import { date } from '@punchline/rules/schemas/fields';
-import { LEAVE_TYPES, leaveRequestSchema } from '@punchline/rules/schemas/leave';
+import {
+  LEAVE_TYPES,
+  leaveRequestSchema,
+  recordedLeaveSchema,
+} from '@punchline/rules/schemas/leave';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { useRequestLeave } from '../../api/leave.js';
+import { useSendLeave } from '../../api/leave.js';
 import DateSpanFields from '../../components/leave/DateSpanFields.js';
-import OwnFollowUpsCard from '../../components/leave/OwnFollowUpsCard.js';
+import FollowUpsCard from '../../components/leave/FollowUpsCard.js';
+import RecordingForCard from '../../components/leave/RecordingForCard.js';
 import RequestCostCard from '../../components/leave/RequestCostCard.js';
 import { TYPE_ICONS } from '../../components/leave/looks.js';
 import ChoiceChips from '../../components/ui/ChoiceChips.js';
@@ -15,11 +20,15 @@ import SwitchField from '../../components/ui/SwitchField.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
+/** Asks for one's own leave, or records that of the person whose `userId` is in the route. */
 export default function LeaveRequestScreen({ navigation, route }) {
   const { t } = useTranslation('leave');
   const firstDay = date.catch(useFormat().today()).parse(route.params?.date);
-  const form = useSchemaForm(leaveRequestSchema, {
-    type: 'annual',
+  const userId = route.params?.userId;
+  const purpose = userId ? 'record' : 'request';
+  const form = useSchemaForm(userId ? recordedLeaveSchema : leaveRequestSchema, {
+    userId,
+    type: userId ? 'sick' : 'annual',
     start: firstDay,
     end: firstDay,
     halfDay: false,
@@ -27,9 +36,9 @@ export default function LeaveRequestScreen({ navigation, route }) {
     handover: 'keep',
     clientId: uuid(),
   });
-  const send = useRequestLeave({ form });
+  const send = useSendLeave(userId, { form });
   const { type, start, end, halfDay } = useWatch({ control: form.control });
-  const request = { type, start, end, halfDay };
+  const request = { type, start, end, halfDay, userId };
   const types = LEAVE_TYPES.map((value) => ({
     value,
     icon: TYPE_ICONS[value],
@@ -37,12 +46,13 @@ export default function LeaveRequestScreen({ navigation, route }) {
   }));
   return (
     <FormScreen
-      title={t('request.title')}
+      title={t(`${purpose}.title`)}
       form={form}
       write={send}
-      submitLabel={t('request.submit')}
+      submitLabel={t(`${purpose}.submit`)}
       onSaved={({ id }) => navigation.replace('LeaveDetail', { id })}
     >
+      {Boolean(userId) && <RecordingForCard userId={userId} />}
       <Field name="type" as={ChoiceChips} label={t('fields.type')} options={types} />
       <DateSpanFields
         onChange={(span) => span.start !== span.end && form.setValue('halfDay', false)}
@@ -51,10 +61,10 @@ export default function LeaveRequestScreen({ navigation, route }) {
       {leaveRequestSchema.safeParse(request).success && (
         <>
           <RequestCostCard request={request} />
-          <OwnFollowUpsCard request={request} />
+          <FollowUpsCard request={request} />
         </>
       )}
-      <Field name="reason" label={t('fields.reason')} hint={t('request.reasonHint')} multiline />
+      <Field name="reason" label={t('fields.reason')} hint={t(`${purpose}.reasonHint`)} multiline />
     </FormScreen>
   );
 }

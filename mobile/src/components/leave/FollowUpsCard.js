@@ -3,7 +3,7 @@ import { useLeavePreview } from '../../api/leave.js';
 import Card from '../ui/Card.js';
 import HandoverFields from './HandoverFields.js';
 
-export default function OwnFollowUpsCard({ request }) {
+export default function FollowUpsCard({ request }) {
   const followUps = useLeavePreview(request).data?.followUps;
   if (!followUps?.count) return null;
   return (
