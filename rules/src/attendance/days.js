@@ -16,6 +16,10 @@ function leaveByDate(rows) {
 // Clocks show whole seconds, so all of 09:10:00 is within a grace that ends at 09:10.
 const isPastGrace = (day, instant) => instant >= day.lateAfter + SECOND;
 
+/** Whether a day's first clock-in is late. It never is on a day off, or on one with any `leave`. */
+export const isLate = (day, firstIn, leave) =>
+  day.isWorkday && !leave && isPastGrace(day, firstIn.at);
+
 const isOver = (day, instant) => instant >= day.endsAt;
 
 /** All that `buildDays` takes from `now`. While this stays the same, so does its answer. */
@@ -50,7 +54,7 @@ export function buildDays({ calendarDays, events, leave: approved = [], now }) {
     const leaveByType = (day.isWorkday && !day.hasLeft && leaveOn.get(day.date)) || NO_LEAVE;
     const leave = leaveByType.annual + leaveByType.sick + leaveByType.unpaid;
     const present = firstIn ? 1 - leave : 0;
-    const late = firstIn && day.isWorkday && !leave && isPastGrace(day, firstIn.at) ? 1 : 0;
+    const late = firstIn && isLate(day, firstIn, leave) ? 1 : 0;
     const absent = !firstIn && day.isExpected && isPastGrace(day, now) ? 1 - leave : 0;
 
     const clockedMs = clockedTime(sessions);

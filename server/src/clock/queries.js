@@ -45,6 +45,17 @@ export const eventsToPair = (db, userId, from, until) =>
      WHERE userId = ? AND at >= ? AND at < ? AND voided = 0 ORDER BY at`,
   ).all(userId, from, until);
 
+/** A person's active `supervisorId` and whether a date `hasLeave`: one read, as every tap makes it. */
+export const factsForNotice = (db, { id, teamId }, date) =>
+  sql(
+    db,
+    `SELECT
+       (SELECT users.id FROM teams JOIN users ON users.id = teams.supervisorId
+        WHERE teams.id = ? AND active AND role <> 'employee') AS supervisorId,
+       EXISTS (SELECT 1 FROM bookedLeave
+               WHERE userId = ? AND date = ? AND status = 'approved') AS hasLeave`,
+  ).get(teamId, id, date);
+
 export const eventsBefore = (db, { userId, since, position: [at, id], count }) =>
   sql(
     db,

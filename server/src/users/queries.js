@@ -75,13 +75,3 @@ export const activeUserIds = (db, orgId) =>
 
 export const activeAdminIds = (db, orgId) =>
   sql(db, "SELECT id FROM users WHERE orgId = ? AND role = 'admin' AND active").pluck().all(orgId);
-
-/** A team's Supervisor, while they are active and may still supervise. */
-export const activeSupervisorId = (db, teamId) =>
-  sql(
-    db,
-    `SELECT users.id FROM teams JOIN users ON users.id = teams.supervisorId
-     WHERE teams.id = ? AND active AND role <> 'employee'`,
-  )
-    .pluck()
-    .get(teamId);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createApiClient } from '@punchline/dev/testing/client.js';
 import { TEST_PASSWORD } from '@punchline/dev/testing/company.js';
+import { askForLeave, grantLeave } from '@punchline/dev/testing/leave.js';
 import { clockFor, march } from './support.js';
 
 test('C2: an online tap takes the server’s time less its wait, at most 6 s', async (t) => {
@@ -157,11 +158,32 @@ test('N1: a person’s day is one notice that updates, for the Supervisor or els
   await queued('out', '01T12:00');
   await outsider.post('/clock-events', { type: 'in', clientId: 'a' });
   assert.deepEqual(await noticesOf(supervisor), ['Eve Evans clocked in at 1:00 PM.']);
-  assert.deepEqual(await noticesOf(admin), ['Otto Olsen clocked in at 1:00 PM.']);
+  assert.deepEqual(await noticesOf(admin), ['Otto Olsen clocked in late at 1:00 PM.']);
   assert.deepEqual(await noticesOf(employee), []);
 
   await supervisor.post('/clock-events', { type: 'in', clientId: 'b', waitedMs: null });
-  assert.ok((await noticesOf(admin)).includes('Sam Super clocked in at 1:00 PM.'));
+  assert.ok((await noticesOf(admin)).includes('Sam Super clocked in late at 1:00 PM.'));
+});
+
+test('a notice calls a clock-in late only when the calendar does', async (t) => {
+  const { online, queued, supervisor, employee, clock } = await clockFor(t);
+  const latestNotice = async () =>
+    (await supervisor.get('/notifications')).items[0].text.replace(/\s/g, ' ');
+  await grantLeave(supervisor, employee, '2027-03-04', '2027-03-04', { halfDay: true });
+  await askForLeave(employee, '2027-03-05', '2027-03-05', { halfDay: true });
+  for (const [when, words] of [
+    ['02T09:10:00', 'at 9:10 AM'],
+    ['03T09:10:01', 'late at 9:10 AM'],
+    ['04T13:00', 'at 1:00 PM'],
+    ['05T13:00', 'late at 1:00 PM'],
+    ['06T13:00', 'at 1:00 PM'],
+  ]) {
+    await online('in', when);
+    assert.equal(await latestNotice(), `Eve Evans clocked in ${words}.`, when);
+  }
+  clock.set(march('08T12:00'));
+  await queued('in', '08T09:20');
+  assert.equal(await latestNotice(), 'Eve Evans clocked in late at 9:20 AM (queued).');
 });
 
 test('A6: events are listed newest first, by page and range, and only within scope', async (t) => {
