@@ -72,9 +72,11 @@ test('a day whose clock-in is still on the phone is pending in the calendar, not
   await setTime('2027-03-01T09:30:00Z');
   const page = await openApp(company.employee, { path: '/attendance' });
   await expect(button(page, 'Today, Monday, March 1, Absent')).toBeVisible();
+  await expect(group(page, 'Absent: 1')).toBeVisible();
   await page.context().setOffline(true);
   await tap(page, 'Clock in');
   await expect(button(page, 'Today, Monday, March 1, Pending sync')).toBeVisible();
+  await expect(group(page, 'Absent: 0')).toBeVisible();
 
   await setTime('2027-03-01T11:45:00Z');
   await page.context().setOffline(false);
@@ -119,6 +121,21 @@ test('a Supervisor goes from Home to who is late, a month, its CSV and one calen
   await openTab(page, 'Home');
   await tap(page, 'See who');
   await expect(page.getByRole('radio', { name: 'Day' })).toBeChecked();
+});
+
+test('a row of an earlier day opens the person’s calendar at that day’s month', async ({
+  openApp,
+  company,
+  setTime,
+}) => {
+  await setTime('2027-04-01T12:00:00Z');
+  const page = await openApp(company.supervisor, { path: '/reports' });
+  await group(page, 'Eve Evans').click();
+  await expect(button(page, 'Today, Thursday, April 1, Absent')).toBeVisible();
+  await tap(page, 'Back');
+  await tap(page, 'Previous');
+  await group(page, 'Eve Evans').click();
+  await expect(button(page, 'Wednesday, March 31, Absent')).toBeVisible();
 });
 
 test('a tile’s filter lasts through a person’s calendar, and ends with the tab', async ({

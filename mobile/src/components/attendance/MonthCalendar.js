@@ -27,6 +27,12 @@ function marksOf(month, phoneToday, unsentDates) {
   return Object.fromEntries(month.days.map((day) => [day.date, markOf(day)]));
 }
 
+/** The server counts a day as absent until it hears of the clock-in that this phone holds. */
+function totalsOf({ days, totals }, unsentDates) {
+  const unsent = days.filter(({ date }) => unsentDates.includes(date));
+  return { ...totals, absent: unsent.reduce((left, day) => left - day.absent, totals.absent) };
+}
+
 /** A person's month with its totals. Without `userId` it is the signed-in person's. */
 export default function MonthCalendar({ userId, firstMonth }) {
   const navigation = useNavigation();
@@ -59,7 +65,7 @@ export default function MonthCalendar({ userId, firstMonth }) {
               <CalendarLegend days={data.days} />
             </MonthGrid>
             {data.locked && <Banner icon="lock-closed" message={t('locked')} />}
-            <TotalsCard totals={data.totals} />
+            <TotalsCard totals={totalsOf(data, unsentDates)} />
           </>
         )}
       </QueryState>
