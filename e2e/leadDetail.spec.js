@@ -17,6 +17,7 @@ test('check 3: a change to Won shows on the timeline and updates the conversion 
   await openTab(page, 'Leads');
   await openLead(page, 'Zoë Hart');
   await choose(page, 'Status', 'Won');
+  await tap(page, 'Mark as won');
   await expect(text(page, 'Status changed from New to Won')).toBeVisible();
   await tap(page, 'Back');
   await openLead(page, 'Ben Costa');
@@ -87,6 +88,61 @@ test('a call finishes the reminder that rang for it, and leaves a later one', as
   await expect
     .poll(async () => (await employee.get('/reminders')).items)
     .toMatchObject([{ note: 'Post samples' }]);
+});
+
+test('winning offers a value to a lead with none, from its status and after a call', async ({
+  openApp,
+  company: { employee },
+}) => {
+  const zoe = await employee.post('/leads', { name: 'Zoë Hart' });
+  const ben = await employee.post('/leads', { name: 'Ben Costa', phone: '020 7946 0958' });
+  const page = await openApp(employee, { path: `/leads/${zoe.id}` });
+  await choose(page, 'Status', 'Won');
+  await fillIn(page, { 'Value (optional)': '1,250' });
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await tap(page, 'Mark as won');
+  await expect(text(page, 'Status changed from New to Won')).toBeVisible();
+  expect((await employee.get(`/leads/${zoe.id}`)).value).toBe(1250);
+
+  await page.goto(`/leads/${ben.id}`);
+  await page.evaluate(() => void (window.open = () => null));
+  await tap(page, 'Call');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.getByRole('radio', { name: 'Voicemail' }).waitFor();
+  await choose(page, 'Status', 'Won');
+  await fillIn(page, { 'Value (optional)': '80.5' });
+  await tap(page, 'Save');
+  await expect(text(page, 'Status changed from New to Won')).toBeVisible();
+  expect((await employee.get(`/leads/${ben.id}`)).value).toBe(80.5);
+});
+
+test('winning or losing a lead finishes the reminder that rang for it, and no other', async ({
+  openApp,
+  company: { employee },
+  setTime,
+}) => {
+  const zoe = await employee.post('/leads', { name: 'Zoë Hart', value: 0 });
+  const ben = await employee.post('/leads', { name: 'Ben Costa' });
+  for (const [{ id }, note, time] of [
+    [zoe, 'Ring her', '09:00'],
+    [ben, 'Ring him', '09:01'],
+    [zoe, 'Send the invoice', '16:00'],
+  ]) {
+    await employee.post('/reminders', { leadId: id, note, dueAt: `2027-03-01T${time}:00Z` });
+  }
+  const stillOpen = async () => (await employee.get('/reminders')).items.map(({ note }) => note);
+  await setTime('2027-03-01T09:05:00Z');
+  const page = await openApp(employee, { path: `/leads/${zoe.id}` });
+  await choose(page, 'Status', 'Contacted');
+  await expect(button(page, 'Status: Contacted')).toBeVisible();
+  expect(await stillOpen()).toEqual(['Ring her', 'Ring him', 'Send the invoice']);
+  await choose(page, 'Status', 'Won');
+  await expect.poll(stillOpen).toEqual(['Ring him', 'Send the invoice']);
+
+  await page.goto(`/lead-form/${ben.id}`);
+  await choose(page, 'Status', 'Lost');
+  await tap(page, 'Save');
+  await expect.poll(stillOpen).toEqual(['Send the invoice']);
 });
 
 test('notes and a reassignment reach an open lead live, and deleting asks first', async ({

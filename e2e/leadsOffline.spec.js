@@ -30,6 +30,8 @@ test('with no signal, own leads are searched, opened, moved, added and noted, ex
   await openLead(page, 'Zoë Hart');
   await expect(text(page, 'Six windows')).toBeVisible();
   await choose(page, 'Status', 'Won');
+  await fillIn(page, { 'Value (optional)': '900' });
+  await tap(page, 'Mark as won');
   await tap(page, 'Send later');
   await tap(page, 'Back');
   await tap(page, 'New lead');
@@ -56,7 +58,8 @@ test('with no signal, own leads are searched, opened, moved, added and noted, ex
     (await employee.get(`/leads/${id}/activities`)).items.map(({ type }) => type);
   expect(leads).toHaveLength(62);
   expect(await typesOf(leads[0])).toEqual(['note', 'created']);
-  expect(await typesOf(leads.at(-1))).toEqual(['status_change', 'created']);
+  expect(await typesOf(leads.at(-1))).toEqual(['status_change', 'edited', 'created']);
+  expect(leads.at(-1).value).toBe(900);
 });
 
 test('refused changes are kept and explained, hold up no clock-in, and can be corrected', async ({

@@ -64,9 +64,8 @@ export const newLeadSchema = leadChangesSchema.extend({
   notes: notes.default(''),
 });
 
-/** The form also knows its `writer`: the phone's `decimalMark` and the `currency`. */
-export const newLeadSchemaFor = (writer) =>
-  newLeadSchema.extend({ value: optional(money(writer)) });
+/** A form also knows the `writer` of its value: the phone's `decimalMark` and the `currency`. */
+export const withTypedValue = (schema, writer) => schema.extend({ value: optional(money(writer)) });
 
 export const noteSchema = z.object({ text: requiredText(10000), ...repeatable });
 

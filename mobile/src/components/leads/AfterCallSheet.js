@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { leadCalls, useLeadWrite } from '../../api/leadWrites.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import FollowUpField from '../reminders/FollowUpField.js';
 import { useRemindersToFinish } from '../reminders/useRemindersToFinish.js';
 import ChoiceChips from '../ui/ChoiceChips.js';
@@ -13,28 +12,32 @@ import Field from '../ui/Field.js';
 import FormSheet from '../ui/FormSheet.js';
 import SwitchField from '../ui/SwitchField.js';
 import StatusFields from './StatusFields.js';
+import { withoutEmptyValue } from './leadFormValues.js';
+import { useValueForm } from './useValueForm.js';
 
 export default function AfterCallSheet({ lead, onClose }) {
   const { t } = useTranslation('leads');
   const format = useFormat();
   const reminders = useRemindersToFinish(lead.id);
   const [statusAtFirst] = useState(lead.statusId);
-  const form = useSchemaForm(afterCallSchema, {
+  const [lackedValue] = useState(lead.value == null);
+  const form = useValueForm(afterCallSchema, {
     outcome: 'answered',
     text: '',
     statusId: statusAtFirst,
     lostReason: '',
+    value: '',
     dueAt: null,
   });
   const write = useLeadWrite({
     form,
     // The reminder goes first: if its time has passed, nothing is saved until that is put right.
-    toCalls: ({ dueAt, statusId, lostReason, ...call }) =>
+    toCalls: ({ dueAt, statusId, lostReason, value, ...call }) =>
       [
         dueAt && leadCalls.remind(lead, toIso(dueAt)),
         leadCalls.call(lead, call),
-        (statusId !== statusAtFirst || lostReason) &&
-          leadCalls.update(lead, { statusId, lostReason }),
+        (statusId !== statusAtFirst || lostReason || value !== null) &&
+          leadCalls.update(lead, withoutEmptyValue({ statusId, lostReason, value })),
         ...reminders.map(
           (reminder) => reminder.isTicked && leadCalls.finishReminder(lead, reminder),
         ),
@@ -52,7 +55,7 @@ export default function AfterCallSheet({ lead, onClose }) {
         options={outcomes}
       />
       <Field name="text" label={t('fields.text')} />
-      <StatusFields />
+      <StatusFields offersValue={lackedValue} />
       {reminders.map(({ id, note, dueAt, isTicked, setTicked }) => (
         <SwitchField
           key={id}

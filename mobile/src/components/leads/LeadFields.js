@@ -4,11 +4,12 @@ import ChoiceChips from '../ui/ChoiceChips.js';
 import Field from '../ui/Field.js';
 import OwnerFields from './OwnerFields.js';
 import StatusFields from './StatusFields.js';
+import ValueField from './ValueField.js';
 import { useSourceOptions } from './useLeadOptions.js';
 
 export default function LeadFields({ isBlank, ownerName, contactWarning }) {
   const { t } = useTranslation('leads');
-  const { isManager, organisation } = useSession();
+  const { isManager } = useSession();
   const sources = useSourceOptions();
   return (
     <>
@@ -24,12 +25,7 @@ export default function LeadFields({ isBlank, ownerName, contactWarning }) {
       <Field name="email" label={t('fields.email')} kind="email" />
       {contactWarning}
       <Field name="source" as={ChoiceChips} label={t('fields.source')} options={sources} />
-      <Field
-        name="value"
-        label={t('fields.value')}
-        kind="decimal"
-        placeholder={organisation.currency}
-      />
+      <ValueField label={t('fields.value')} />
       <StatusFields />
       {isManager && <OwnerFields ownerName={ownerName} />}
       <Field name="notes" label={t('fields.notes')} multiline />

@@ -1,12 +1,10 @@
-import { newLeadSchemaFor } from '@punchline/rules/schemas/leads';
+import { newLeadSchema } from '@punchline/rules/schemas/leads';
 import { useEffect, useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useLeadWrite } from '../../api/leadWrites.js';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard.js';
-import { useFormat } from '../../hooks/useFormat.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useSession } from '../../store/SessionContext.js';
 import Banner from '../ui/Banner.js';
 import Button from '../ui/Button.js';
@@ -15,19 +13,19 @@ import DuplicateBanner from './DuplicateBanner.js';
 import LeadFields from './LeadFields.js';
 import { callsToCreate, callsToEdit, changedFrom, toFormValues } from './leadFormValues.js';
 import { useDuplicateCheck } from './useDuplicateCheck.js';
+import { useFinishRungReminders } from './useFinishRungReminders.js';
+import { useDecimalMark, useValueForm } from './useValueForm.js';
 
 /** Edits `lead`, or makes a new one that begins as `start`. Each keystroke goes into the `draft`. */
 export default function LeadForm({ title, lead, start, draft, onSaved }) {
   const { t } = useTranslation('leads');
-  const { user, organisation } = useSession();
-  const decimalMark = useFormat().number(1.5)[1];
+  const { user } = useSession();
+  const decimalMark = useDecimalMark();
+  const finishRungReminders = useFinishRungReminders();
   const confirmDiscard = useConfirmDiscard();
   const [original] = useState(() => toFormValues(lead ?? start, decimalMark));
   const [isRestored, setRestored] = useState(() => Object.keys(draft.read().typed).length > 0);
-  const [schema] = useState(() =>
-    newLeadSchemaFor({ decimalMark, currency: organisation.currency }),
-  );
-  const form = useSchemaForm(schema, { ...original, ...draft.read().typed });
+  const form = useValueForm(newLeadSchema, { ...original, ...draft.read().typed });
   const { isSubmitting } = useFormState({ control: form.control });
   const currentId = () => lead?.id ?? start.clientId ?? draft.read().clientId;
   const { duplicates, maySave } = useDuplicateCheck(form, lead ? original : {}, currentId());
@@ -47,7 +45,7 @@ export default function LeadForm({ title, lead, start, draft, onSaved }) {
     if (!lead && isRestored && isSomeoneElse) draft.keep({ clientId: uuid(), attempts: [] });
     const earlier = draft.read();
     draft.keep({ attempts: [...earlier.attempts, values] });
-    if (lead) return callsToEdit(lead, earlier, values);
+    if (lead) return callsToEdit(lead, earlier, values).flatMap(finishRungReminders);
     const ownerName = values.ownerId === user.id ? user.name : null;
     return callsToCreate({ id: currentId(), name: values.name, ownerName }, earlier, values);
   }

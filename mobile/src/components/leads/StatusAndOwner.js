@@ -6,6 +6,7 @@ import { useSession } from '../../store/SessionContext.js';
 import PickerBox from '../ui/PickerBox.js';
 import Row from '../ui/Row.js';
 import MoveSheet from './MoveSheet.js';
+import { useFinishRungReminders } from './useFinishRungReminders.js';
 import { labelIn, useStatusOptions } from './useLeadOptions.js';
 
 /** A choice in either is saved at once. */
@@ -15,9 +16,10 @@ export default function StatusAndOwner({ lead }) {
   const statusName = labelIn(useStatusOptions(), lead.statusId);
   const [step, setStep] = useState(null);
   const [lastField, setLastField] = useState(null);
+  const finishRungReminders = useFinishRungReminders();
   const write = useLeadWrite({
-    toCalls: (change) => [leadCalls.update(lead, change)],
-    onDone: () => setStep((open) => (open?.lostStatusId ? null : open)),
+    toCalls: (change) => finishRungReminders(leadCalls.update(lead, change)),
+    onDone: () => setStep((open) => (open?.statusId ? null : open)),
   });
 
   const renderPicker = (field, shown) => (

@@ -15,6 +15,10 @@ export const toFormValues = (lead, decimalMark) => ({
   notes: lead.notes ?? '',
 });
 
+/** An offered value that is left empty must not wipe one that a colleague has given meanwhile. */
+export const withoutEmptyValue = ({ value, ...change }) =>
+  value === null ? change : { ...change, value };
+
 /** The `values` that differ from any of the `earlier` ones. */
 export const changedFrom = (earlier, values) =>
   Object.fromEntries(
