@@ -79,7 +79,6 @@ test('a person asks for a correction, and their Supervisor rejects one and appro
   company: { admin, employee, supervisor },
   setTime,
 }) => {
-  await admin.patch('/organisation', { supervisorsApproveCorrections: true });
   await setTime('2027-03-02T08:00:00Z');
   await queueTaps(employee, { '2027-03-01T10:00:00Z': 'in', '2027-03-01T17:00:00Z': 'out' });
   const phone = await openApp(employee, { path: '/day/2027-03-01' });
@@ -93,7 +92,10 @@ test('a person asks for a correction, and their Supervisor rejects one and appro
   }
 
   await ask('08:00');
-  const office = await openApp(supervisor);
+  const office = await openApp(supervisor, { path: `/day/2027-03-01?userId=${employee.id}` });
+  await expect(text(office, 'Waiting for an Admin.')).toBeVisible();
+  await admin.patch('/organisation', { supervisorsApproveCorrections: true });
+  await office.goto('/');
   await tap(office, /Corrections 1 request/);
   await tap(office, 'Reject');
   await fillIn(office, { Reason: 'The visit was at nine' });

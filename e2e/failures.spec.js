@@ -66,7 +66,7 @@ test('a render error shows a way back', async ({ openApp, company }) => {
     route.fulfill({ response: await route.fetch(), json: { lastBackupAt: 'not a time' } }),
   );
   await openFromMore(page, 'Backups and data');
-  await expect(text(page, 'This screen ran into a problem')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'This screen ran into a problem' })).toBeVisible();
   await tap(page, 'Go back');
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
 });

@@ -40,6 +40,11 @@ export default function RequestCard({ request, withPerson }) {
           onReject={() => setRejecting(true)}
         />
       )}
+      {status === 'pending' && !request.canReview && request.userId !== user.id && (
+        <Text variant="caption" color="muted">
+          {t('request.waitsForAdmin')}
+        </Text>
+      )}
       {status === 'pending' && request.userId === user.id && (
         <Button
           variant="soft"

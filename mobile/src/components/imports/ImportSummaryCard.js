@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat.js';
 import Card from '../ui/Card.js';
 import IconBadge from '../ui/IconBadge.js';
@@ -9,6 +10,8 @@ import Text from '../ui/Text.js';
 import { STATE_LOOKS } from './stateLooks.js';
 
 const TONES = { new: 'success', created: 'success', duplicates: 'warning', invalid: 'danger' };
+// On the narrowest phone, a count this long would break in two in a third of the row.
+const WIDE_FROM = 10_000;
 
 export default function ImportSummaryCard({ record, counts, children }) {
   const { t } = useTranslation('imports');
@@ -34,6 +37,7 @@ export default function ImportSummaryCard({ record, counts, children }) {
               label={t(`counts.${name}`)}
               value={format.number(count)}
               tone={count > 0 ? TONES[name] : 'neutral'}
+              style={count >= WIDE_FROM && styles.wide}
             />
           ))}
         </Row>
@@ -42,3 +46,5 @@ export default function ImportSummaryCard({ record, counts, children }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ wide: { flexBasis: '100%' } });

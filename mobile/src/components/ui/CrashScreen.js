@@ -9,6 +9,7 @@ export default function CrashScreen({ resetErrorBoundary }) {
   return (
     <View role="main" style={styles.page}>
       <EmptyState
+        isPage
         icon="warning-outline"
         tone="danger"
         title={t('crash.title')}

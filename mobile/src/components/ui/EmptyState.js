@@ -4,13 +4,18 @@ import IconBadge from './IconBadge.js';
 import Stack from './Stack.js';
 import Text from './Text.js';
 
-/** `action` is a button's props, and says what to do next. */
-export default function EmptyState({ icon, tone, title, message, action }) {
+/** `action` is a button's props, and says what to do next. `isPage` makes the title a heading. */
+export default function EmptyState({ icon, tone, title, message, action, isPage }) {
   const styles = useStyles();
   return (
     <Stack gap="sm" style={styles.frame}>
       <IconBadge icon={icon} tone={tone} size={64} />
-      <Text variant="heading" centered style={styles.spaced}>
+      <Text
+        {...(isPage && { role: 'heading', 'aria-level': 1 })}
+        variant="heading"
+        centered
+        style={styles.spaced}
+      >
         {title}
       </Text>
       {message && (

@@ -39,5 +39,5 @@ const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
     borderColor: colors.border,
     borderRadius: radii.control,
   },
-  chosen: { backgroundColor: colors.surface },
+  chosen: { backgroundColor: colors.raised },
 }));
