@@ -83,6 +83,7 @@ test('the form warns of a duplicate, and two leads merge with both timelines', a
   await fillIn(page, { Name: 'Zoë Hart', Phone: '(202) 555-0101' });
   await expect(text(page, 'Another lead, Zoe H, has the same phone or email.')).toBeVisible();
   await tap(page, 'Save');
+  await tap(page, 'Save anyway');
 
   await openLead(page, 'Zoë Hart');
   await tap(page, 'Review and merge');

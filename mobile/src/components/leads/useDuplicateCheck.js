@@ -6,8 +6,8 @@ import { useConfirm } from '../../store/ConfirmContext.js';
 import { useSession } from '../../store/SessionContext.js';
 
 /**
- * The `duplicates` of a phone or email as it is typed. Someone who saves before they could be shown
- * is asked by `maySave()` instead.
+ * The `duplicates` of a phone or email as it is typed. `maySave()` asks about them too, since their
+ * warning may be behind the keyboard, or yet to arrive.
  */
 export function useDuplicateCheck(form, original, exceptId) {
   const { t } = useTranslation('leads');
@@ -23,7 +23,7 @@ export function useDuplicateCheck(form, original, exceptId) {
   });
 
   async function maySave() {
-    if (duplicates.length > 0 || !(phone || email)) return true;
+    if (!(phone || email)) return true;
     const [duplicate] = await fetchDuplicates(api, { phone, email, exceptId });
     if (!duplicate) return true;
     return confirm({
