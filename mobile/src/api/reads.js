@@ -1,7 +1,7 @@
 // Each hook takes `params`; `live`, the events that make it refetch; `keep`, to save it on the
 // phone for use offline; and any other react-query option. Its key is `[path, params]`.
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useInSight } from '../store/InSightContext.js';
 import { useSession } from '../store/SessionContext.js';
 
 const LARGEST_PAGE = 200;
@@ -9,7 +9,7 @@ const LARGEST_PAGE = 200;
 function useRead(path, { params = {}, live, keep, ...options }) {
   const { api } = useSession();
   // A screen out of sight asks for nothing, and catches up when it comes back.
-  const subscribed = useInSight();
+  const subscribed = useIsFocused();
   return {
     get: async (paging) => (await api.get(path, { params: { ...params, ...paging } })).data,
     options: { queryKey: [path, params], meta: { live, keep }, subscribed, ...options },

@@ -1,12 +1,12 @@
 import { MINUTE } from '@punchline/rules/time';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useInSight } from '../store/InSightContext.js';
 import { useOnResume } from './useOnResume.js';
 
 /** The current instant, renewed on resume and at an interval, or each minute while out of sight. */
 export function useNow(interval = MINUTE) {
   const [now, setNow] = useState(Date.now);
-  const pace = useInSight() ? interval : MINUTE;
+  const pace = useIsFocused() ? interval : MINUTE;
   useOnResume(() => setNow(Date.now()));
   useEffect(() => {
     const renew = () => setNow(Date.now());

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import CrashScreen from '../components/ui/CrashScreen.js';
 import { entryRoutes } from '../screens/accounts/routes.js';
-import { InSightProvider } from '../store/InSightContext.js';
 import { useSession } from '../store/SessionContext.js';
 import BackgroundWork from './BackgroundWork.js';
 import { routesFor, stackRoutes } from './routes.js';
@@ -12,12 +11,12 @@ import TabNavigator from './TabNavigator.js';
 const Stack = createStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-const aroundScreen = ({ navigation, children }) => (
+const withWayBack = ({ navigation, children }) => (
   <ErrorBoundary
     FallbackComponent={CrashScreen}
     onReset={() => navigation.canGoBack() && navigation.goBack()}
   >
-    <InSightProvider>{children}</InSightProvider>
+    {children}
   </ErrorBoundary>
 );
 
@@ -29,7 +28,7 @@ export default function RootNavigator() {
   return (
     <>
       <StatusBar style={user ? 'auto' : 'light'} />
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={aroundScreen}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withWayBack}>
         {routes.map(({ name, getComponent }) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { InSightProvider } from '../store/InSightContext.js';
 import { useSession } from '../store/SessionContext.js';
 import { routesFor } from './routes.js';
 import TabBar from './TabBar.js';
@@ -12,11 +11,7 @@ const Tab = createBottomTabNavigator();
 // In a browser a covered tab would still take keyboard focus. It is hidden rather than removed,
 // because a list with no size draws all of its rows.
 function TabScene({ children }) {
-  return (
-    <View style={[styles.scene, !useIsFocused() && styles.covered]}>
-      <InSightProvider>{children}</InSightProvider>
-    </View>
-  );
+  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
 }
 
 const inScene = ({ children }) => <TabScene>{children}</TabScene>;
