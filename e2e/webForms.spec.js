@@ -93,7 +93,8 @@ test("the business's own site can embed the form, or post a form of its own", as
   await tap(frame, 'Enviar consulta');
   await expect(text(frame, 'Gracias')).toBeVisible();
 
-  await tap(visitor, 'Ask us');
+  // Straight after a scroll, Chromium can send a click to the frame that was at that spot.
+  await button(visitor, 'Ask us').press('Enter');
   await expect(text(visitor, 'Thank you')).toBeVisible();
   expect((await leadsOf(admin)).map(({ name }) => name)).toEqual(['Yan Ito', 'Zoë Hart']);
 });
